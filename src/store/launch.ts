@@ -1,0 +1,7 @@
+import { loadMatches } from './matches';
+import { loadSettings } from './settings';
+
+/** Reads everything that the first screen needs. Never rejects. */
+export async function launch(): Promise<void> {
+  await Promise.all([loadSettings(), loadMatches()]);
+}
