@@ -1,0 +1,8 @@
+/** Computes a value once for each immutable object, for as long as that object lives. */
+export function memoByRef<Key extends object, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const cache = new WeakMap<Key, Value>();
+  return (key) => {
+    if (!cache.has(key)) cache.set(key, compute(key));
+    return cache.get(key) as Value;
+  };
+}
