@@ -43,7 +43,7 @@ export async function loadMatches(): Promise<void> {
   } catch {
     showNotice({
       text: 'Could not read your matches',
-      action: { label: 'Try again', onPress: () => void loadMatches() },
+      action: { label: 'Try again', run: () => void loadMatches() },
     });
   }
   useMatches.setState({ ready: true });

@@ -52,8 +52,11 @@ export function createRecordStore<T>({ key, version, schema, initial }: RecordOp
 
   return {
     useRecord,
-    // After a failed read the app starts on `initial`, and the first save reads again before it writes.
-    load: () => read().catch(() => undefined),
+    load() {
+      early ??= [];
+      // After a failed read the app starts on `initial`, and the first save reads again before it writes.
+      return read().catch(() => undefined);
+    },
     change(update) {
       early?.push(update);
       useRecord.setState(update, true);

@@ -1,0 +1,34 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const shared = {
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  moduleNameMapper: {
+    '^@/device/storage$': '<rootDir>/test/fakes/storage',
+    '^@/(.*)$': '<rootDir>/src/$1',
+  },
+  // nanoid ships as an ES module only.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(nanoid|')),
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/test/screens/**/*.test.[jt]s?(x)'],
+  setupFilesAfterEnv: ['<rootDir>/test/screens/setup.js'],
+});
+
+module.exports = {
+  // The first screen test of a cold run waits for Babel to compile React Native.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['**/test/{lib,store}/**/*.test.[jt]s'],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};
