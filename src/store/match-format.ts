@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { storedTimers } from '@/lib/match/timers';
 import type { MatchDoc } from '@/lib/match/types';
+import { memoByRef } from '@/lib/memo';
 
 import { decode } from './decode';
 import { eventSchema, matchSchema, playerSchema } from './schemas';
@@ -16,17 +17,8 @@ const documentSchema = v.object({
   events: v.array(eventSchema),
 });
 
-const encoded = new WeakMap<object, string>();
-
 /** Events and sheets are never mutated, so a tap encodes only what it changed. */
-function encodeOnce(value: object): string {
-  let json = encoded.get(value);
-  if (json === undefined) {
-    json = JSON.stringify(value);
-    encoded.set(value, json);
-  }
-  return json;
-}
+const encodeOnce = memoByRef((value: object) => JSON.stringify(value));
 
 export function encodeMatch(doc: MatchDoc): string {
   const match = JSON.stringify(doc.match);

@@ -7,6 +7,7 @@ import { absorbClockJump } from '@/lib/match/clock-commands';
 import { createMatch } from '@/lib/match/create';
 import type { Command, MatchDoc, MatchSetup, PerTeam, SheetRow } from '@/lib/match/types';
 import { Refusal } from '@/lib/refusal';
+import { isoOf } from '@/lib/time';
 
 import { type Archive, eraseMatch, readArchive, readMatch, saveMatch } from './match-archive';
 import { showNotice } from './notices';
@@ -121,7 +122,7 @@ export function runCommand(id: string, command: Command): MatchDoc | undefined {
   }
   if (after === before) return undefined;
 
-  const doc = { ...after, match: { ...after.match, updatedAt: new Date(at).toISOString() } };
+  const doc = { ...after, match: { ...after.match, updatedAt: isoOf(at) } };
   saveMatch(doc);
   hold(doc);
   return doc;

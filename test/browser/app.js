@@ -1,8 +1,8 @@
 import { test as base, expect } from '@playwright/test';
 
-export { expect };
-export const SECOND = 1000;
-export const MINUTE = 60 * SECOND;
+import { MINUTE, SECOND } from '@/lib/time';
+
+export { expect, MINUTE, SECOND };
 
 const MATCH_DAY = Date.parse('2027-01-09T15:00:00Z');
 

@@ -2,11 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 
+import { MINUTE, SECOND } from '@/lib/time';
+
 import { wipeDisk } from '../fakes/storage';
 import { resetStores } from '../fakes/zustand';
 
-export const SECOND = 1000;
-export const MINUTE = 60 * SECOND;
+export { MINUTE, SECOND };
 
 const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 

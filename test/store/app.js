@@ -1,0 +1,74 @@
+import { FORMATS } from '@/constants/formats';
+
+import { disk, wipeDisk } from '../fakes/storage';
+
+export const SETUP = {
+  homeName: 'Harbour RFC',
+  awayName: 'Old "Millians"',
+  homeKit: 'green',
+  awayKit: 'navy',
+  format: 'union15',
+  rules: FORMATS.union15.rules,
+  durationMin: 80,
+  clockMode: 'up',
+  etEnabled: true,
+  etHalfMin: 10,
+};
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-09T15:00:00Z') });
+  wipeDisk();
+});
+
+const { setImmediate } = jest.requireActual('node:timers');
+
+/** Lets every promise that can settle do so. The clock stands still. */
+export const settle = () => new Promise((resolve) => setImmediate(resolve));
+export const pass = (ms) => jest.setSystemTime(Date.now() + ms);
+
+/** Kills the app, if it is running, and launches it on fresh modules: only storage carries over. */
+export async function launchApp() {
+  jest.useFakeTimers({ now: Date.now() });
+  jest.resetModules();
+  const app = Object.assign(
+    {},
+    ...[
+      'store/launch',
+      'store/matches',
+      'store/corrections',
+      'store/settings',
+      'store/notices',
+      'lib/match/event-commands',
+      'lib/match/period-commands',
+      'lib/match/clock-commands',
+      'lib/match/timer-commands',
+      'lib/match/sheets',
+    ].map((path) => jest.requireActual(`@/${path}`)),
+  );
+  await app.launch();
+  await settle();
+  return {
+    ...app,
+    state: app.useMatches.getState,
+    /** Adds a match, runs the commands on it and waits for the save. */
+    async play(...commands) {
+      const id = app.addMatch(SETUP, { home: [], away: [] });
+      for (const command of commands) app.runCommand(id, command);
+      await settle();
+      return id;
+    },
+  };
+}
+
+export function failWhen(matches) {
+  disk.before = (operation, key) => {
+    if (matches(operation, key)) throw new Error(`Cannot ${operation} ${key}`);
+  };
+}
+
+/** The list, kept up to date, of every storage call from here on. */
+export function watchDisk() {
+  const calls = [];
+  disk.before = (operation, key) => void calls.push(`${operation} ${key}`);
+  return calls;
+}
