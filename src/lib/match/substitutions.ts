@@ -58,3 +58,9 @@ export function subsUsed(doc: MatchDoc, team: Team): number {
       : event.reason !== 'blood' && event.reason !== 'swapBack';
   }).length;
 }
+
+/** "4 of 8", or "4" where there is no limit. */
+export function subsUsedText(doc: MatchDoc, team: Team): string {
+  const { subLimit } = doc.match.rules;
+  return `${subsUsed(doc, team)}${subLimit > 0 ? ` of ${subLimit}` : ''}`;
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import Svg, { Path } from 'react-native-svg';
+
+import { MARK_BALL, MARK_POST_WIDTH, MARK_POSTS, MARK_SIDE } from '@/constants/mark';
+import { useColors } from '@/hooks/use-theme';
+
+import { Row } from './stack';
+import { displayStyle, Txt } from './txt';
+
+export function Mark({ size, color }: { size: number; color: string }): ReactNode {
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox={`0 0 ${MARK_SIDE} ${MARK_SIDE}`}>
+      <Path d={MARK_POSTS} fill="none" stroke={color} strokeWidth={MARK_POST_WIDTH} strokeLinecap="round" />
+      <Path d={MARK_BALL} fill={color} />
+    </Svg>
+  );
+}
+
+interface WordmarkProps {
+  size?: number;
+  /** Colours for a ground that does not follow the theme. */
+  ink?: string;
+  accent?: string;
+}
+
+export function Wordmark({ size = 25, ink, accent }: WordmarkProps): ReactNode {
+  const { brand } = useColors();
+  return (
+    <Row gap={size / 8}>
+      <Mark size={size * 0.9} color={accent ?? brand} />
+      <Txt color={ink} allowFontScaling={false} style={displayStyle(size)}>
+        RUCK
+        <Txt
+          color={accent ?? brand}
+          allowFontScaling={false}
+          style={[displayStyle(size), { paddingHorizontal: 0 }]}
+        >
+          SIDE
+        </Txt>
+      </Txt>
+    </Row>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+
+import { FONTS, MAX_FONT_SCALE, type ColorName } from '@/constants/tokens';
+import { useColors } from '@/hooks/use-theme';
+
+/** The display face at any size. Its glyphs lean past their boxes, so each side has a little room. */
+export function displayStyle(size: number): TextStyle {
+  return {
+    fontFamily: FONTS.display,
+    fontSize: size,
+    lineHeight: Math.round(size * 1.15),
+    paddingHorizontal: Math.ceil(size / 14),
+    fontVariant: ['tabular-nums'],
+  };
+}
+
+const variants = StyleSheet.create({
+  /** Screen and sheet titles. */
+  title: { ...displayStyle(21), textTransform: 'uppercase' },
+  /** Team names. */
+  name: { ...displayStyle(18), textTransform: 'uppercase' },
+  /** Card and section headings. */
+  heading: { ...displayStyle(15), textTransform: 'uppercase', letterSpacing: 0.9 },
+  /** Counts, minutes and shirt numbers. */
+  figure: displayStyle(22),
+  button: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 20 },
+  strong: { fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 18 },
+  body: { fontFamily: FONTS.medium, fontSize: 14, lineHeight: 18 },
+  prose: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 22 },
+  caption: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 15 },
+  captionStrong: { fontFamily: FONTS.semibold, fontSize: 12, lineHeight: 15 },
+});
+
+export interface TxtProps extends TextProps {
+  variant?: keyof typeof variants;
+  tone?: ColorName;
+  /** A kit or signal colour, in place of `tone`. */
+  color?: string;
+  align?: TextStyle['textAlign'];
+  /** Ends in an ellipsis after this many lines. */
+  lines?: number;
+}
+
+export function Txt({
+  variant = 'body',
+  tone = 'ink',
+  color,
+  align,
+  lines,
+  style,
+  ...rest
+}: TxtProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      numberOfLines={lines}
+      style={[
+        variants[variant],
+        { color: color ?? colors[tone], textAlign: align },
+        lines ? styles.cut : undefined,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ cut: { flexShrink: 1, maxWidth: '100%' } });

@@ -1,0 +1,28 @@
+import { createContext, useContext } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
+
+import { KITS, PALETTES, type KitColors, type KitId, type Palette, type Scheme } from '@/constants/tokens';
+
+export const SchemeContext = createContext<Scheme>('light');
+
+export function useColors(): Palette {
+  return PALETTES[useContext(SchemeContext)];
+}
+
+export function useKit(id: KitId): KitColors {
+  return KITS[id][useContext(SchemeContext)];
+}
+
+/** A surface in a team's colour. The outline keeps a white or black kit apart from the page. */
+export function kitSurface(kit: KitColors): ViewStyle {
+  return { backgroundColor: kit.fill, borderColor: kit.accent, borderWidth: 1 };
+}
+
+/** Makes a hook that gives one style sheet for the current theme, built once a theme. */
+export function themedStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors: Palette) => T): () => T {
+  const sheets: Partial<Record<Scheme, T>> = {};
+  const sheetFor = (scheme: Scheme): T => (sheets[scheme] ??= StyleSheet.create(build(PALETTES[scheme])));
+  return function useStyles() {
+    return sheetFor(useContext(SchemeContext));
+  };
+}
