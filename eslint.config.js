@@ -75,5 +75,9 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
     rules: { 'expo/no-env-var-destructuring': 'off' },
   },
-  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['test/**'],
+    languageOptions: { globals: globals.jest },
+    rules: { 'import/no-named-as-default-member': 'off' },
+  },
 ]);

@@ -1,7 +1,11 @@
-import { lastUndoable, removeEvents, restoreEvents } from '@/lib/match/event-commands';
-import type { MatchDoc, MatchEvent } from '@/lib/match/types';
+import type { Draft } from '@/lib/log/draft';
+import { newestEvent } from '@/lib/match/document';
+import { eventsLost, lastUndoable, record, removeEvents, restoreEvents } from '@/lib/match/event-commands';
+import type { Command, MatchDoc, MatchEvent } from '@/lib/match/types';
+import { eventText } from '@/lib/match/wording';
 
 import { loadedMatch, runCommand } from './matches';
+import { showNotice } from './notices';
 
 const redoStacks = new Map<string, { nextSeq: number; events: MatchEvent[] }>();
 
@@ -30,4 +34,24 @@ export function redoLast(id: string): MatchEvent | undefined {
   const stack = doc ? redoStack(doc) : [];
   const event = stack.at(-1);
   return event && runCommand(id, restoreEvents([event])) && stack.pop();
+}
+
+/** Deletes or edits in the log, says so in `text`, and offers Restore. */
+export function correctLog(id: string, command: Command, text: string): void {
+  const before = loadedMatch(id);
+  const after = runCommand(id, command);
+  if (!before || !after) return;
+  const restore = restoreEvents(eventsLost(before, after));
+  showNotice({ text, action: { label: 'Restore', testID: 'restore', run: () => runCommand(id, restore) } });
+}
+
+/** Logs an event that was missed at the time, and offers to take it out again. */
+export function addMissed(id: string, draft: Draft): void {
+  const after = runCommand(id, record(draft, draft));
+  const event = after && newestEvent(after);
+  if (!event) return;
+  showNotice({
+    text: `Added: ${eventText(after.match, event)}`,
+    action: { label: 'Remove', testID: 'remove-added', run: () => runCommand(id, removeEvents([event.id])) },
+  });
 }

@@ -125,7 +125,8 @@ describe('launching', () => {
     expect(app.state().unreadable).toEqual([live]);
     disk.before = undefined;
     await app.openMatch(live);
-    expect(app.state()).toMatchObject({ unreadable: [], rows });
+    expect(app.state().unreadable).toEqual([]);
+    expect(app.state().rows).toEqual(rows);
   });
 
   test('says so, and offers another try, when storage cannot be listed', async () => {
