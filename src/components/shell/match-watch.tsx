@@ -1,7 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 
-import { announce } from '@/components/ui/announce';
-import { useBuzz } from '@/hooks/use-buzz';
 import { lapsedTimers } from '@/hooks/use-field';
 import { useNow } from '@/hooks/use-now';
 import { useOpenMatches } from '@/hooks/use-open-matches';
@@ -9,19 +7,17 @@ import { useScreenAwake } from '@/hooks/use-screen-awake';
 import { timerSpoken } from '@/lib/match/timer-wording';
 import { activeTimers } from '@/lib/match/timers';
 import type { MatchDoc } from '@/lib/match/types';
+import { giveFeedback } from '@/store/feedback';
 
 function ExpiryAlarm({ doc }: { doc: MatchDoc }): ReactNode {
-  const buzz = useBuzz();
   const now = useNow(doc, lapsedTimers);
   const sounded = useRef<string[]>([]);
   useEffect(() => {
     const expired = activeTimers(doc, now).filter((timer) => timer.state === 'expired');
     const fresh = expired.filter((timer) => !sounded.current.includes(timer.event.id));
     sounded.current = expired.map((timer) => timer.event.id);
-    if (fresh.length === 0) return;
-    buzz('alarm');
-    announce(fresh.map((timer) => timerSpoken(doc, timer)).join('. '));
-  }, [doc, now, buzz]);
+    if (fresh.length > 0) giveFeedback('alarm', fresh.map((timer) => timerSpoken(doc, timer)).join('. '));
+  }, [doc, now]);
   return null;
 }
 

@@ -13,6 +13,11 @@ export function elapsedMs(match: Match, now: number): number {
   return match.periodElapsedMs + Math.max(0, since);
 }
 
+/** Below zero in added time. */
+export function periodLeftMs(match: Match, now: number): number {
+  return periodLengthMs(match, match.period) - elapsedMs(match, now);
+}
+
 export function momentAt(match: Match, now: number): Moment {
   return { period: match.period, clockMs: elapsedMs(match, now) };
 }

@@ -1,6 +1,6 @@
 import type { Rules } from '@/constants/formats';
 
-import { isScore } from './event-types';
+import { EVENT_KINDS, isScore } from './event-types';
 import type { EventType, MatchDoc, MatchEvent, Team } from './types';
 
 const GOAL_KICKS: readonly EventType[] = ['conversion', 'penalty', 'kickMissed'];
@@ -25,4 +25,12 @@ export function kickAfter(doc: MatchDoc, scored: MatchEvent): MatchEvent | undef
     .find((event) => isScore(event.type) || event.type === 'kickMissed');
   const isKick = next?.type === 'conversion' || next?.type === 'kickMissed';
   return isKick && next.team === scored.team && next.period === scored.period ? next : undefined;
+}
+
+/** A team has scored a try, and nothing but cards and substitutions has happened since. */
+export function isKickDue(doc: MatchDoc, team: Team): boolean {
+  const last = doc.events.findLast(({ type }) => isScore(type) || EVENT_KINDS[type].group === 'stat');
+  return (
+    last?.team === team && last.period === doc.match.period && earnsConversion(doc.match.rules, last.type)
+  );
 }

@@ -1,0 +1,8 @@
+// React Native for Web's announceForAccessibility does nothing, so the page keeps a live region of its own.
+const region = document.body.appendChild(document.createElement('div'));
+region.setAttribute('role', 'status');
+region.style.cssText = 'position:fixed;top:0;width:1px;height:1px;overflow:hidden;clip-path:inset(50%)';
+
+export function announce(message: string): void {
+  region.textContent = message;
+}
