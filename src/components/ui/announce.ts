@@ -1,6 +1,0 @@
-import { AccessibilityInfo } from 'react-native';
-
-/** Has a screen reader say something, without moving its focus. */
-export function announce(message: string): void {
-  AccessibilityInfo.announceForAccessibility(message);
-}
