@@ -31,7 +31,11 @@ export function DeleteDialog({ doc, event, onClose }: DeleteDialogProps): ReactN
     <Dialog
       danger
       title="Delete this event?"
-      message={event.points > 0 ? `${summary}. Without it the score is ${scoreAfter}.` : `${summary}.`}
+      message={
+        event.points > 0
+          ? `${summary}. Without the ${noun(event)}, the score is ${scoreAfter}.`
+          : `${summary}.`
+      }
       confirmLabel={kick ? `Delete the ${noun(event)} only` : 'Delete'}
       onConfirm={() => remove([event.id], summary)}
       onCancel={onClose}

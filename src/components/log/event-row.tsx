@@ -67,7 +67,9 @@ export function EventRow({
         <View style={styles.spine} />
       </Tap>
       <Row grow gap={0} style={[styles.outcome, sided]}>
-        <Txt variant="figure">{score}</Txt>
+        <Txt variant="figure" allowFontScaling={false}>
+          {score}
+        </Txt>
         <IconButton
           testID="delete-event"
           label={`Delete ${summary}`}
@@ -81,7 +83,7 @@ export function EventRow({
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { flexDirection: 'row', minHeight: 64 },
+  row: { flexDirection: 'row', minHeight: 64, paddingHorizontal: 6 },
   mirrored: { flexDirection: 'row-reverse' },
   pressed: { backgroundColor: colors.page },
   when: { alignItems: 'center', minWidth: 74, paddingHorizontal: SPACE.xs },

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Txt } from '@/components/ui/txt';
 import { useNow } from '@/hooks/use-now';
 import { applyDraft, blankDraft, type Draft, draftOf, numbersProblem, strandedKick } from '@/lib/log/draft';
+import { actionLabel } from '@/lib/log/groups';
 import { elapsedMs } from '@/lib/match/clock';
 import { EVENT_KINDS, type TeamEvent } from '@/lib/match/event-types';
 import type { MatchDoc, Moment } from '@/lib/match/types';
@@ -16,8 +17,8 @@ import { eventLabel, eventText, playerText, teamName } from '@/lib/match/wording
 import { spanText } from '@/lib/time';
 import { addMissed, correctLog } from '@/store/corrections';
 
+import { ActionChoice } from './action-choice';
 import { MomentFields } from './moment-fields';
-import { TypeFields } from './type-fields';
 
 const PLAYER = {
   field: 'playerNumber',
@@ -47,7 +48,7 @@ export function EventSheet({ doc, event, onClose }: EventSheetProps): ReactNode 
   const { match } = doc;
   const now = useNow(doc, clockReading);
   const [draft, setDraft] = useState(() => (event ? draftOf(event) : blankDraft(doc, now)));
-  const [picking, setPicking] = useState<Slot>();
+  const [picking, setPicking] = useState<Slot | 'action'>();
   const [timeValid, setTimeValid] = useState(true);
   const [moveKick, setMoveKick] = useState(true);
   const [submitted, setSubmitted] = useState(false);
@@ -59,7 +60,7 @@ export function EventSheet({ doc, event, onClose }: EventSheetProps): ReactNode 
     setTimeValid(moment !== undefined);
     if (moment) change(moment);
   };
-  const startPicking = (slot: Slot): void => {
+  const startPicking = (slot: Slot | 'action'): void => {
     // The time field comes back from the picker showing the last good time.
     setTimeValid(true);
     setPicking(slot);
@@ -76,13 +77,21 @@ export function EventSheet({ doc, event, onClose }: EventSheetProps): ReactNode 
     );
   };
 
-  if (picking) {
-    const pick = (number?: number): void => {
-      change({ [picking.field]: number });
-      setPicking(undefined);
-    };
+  const finishPicking = (changes: Partial<Draft>): void => {
+    change(changes);
+    setPicking(undefined);
+  };
+  if (picking === 'action') {
     return (
-      <Sheet title={picking.label} note={teamName(match, draft.team)} onClose={() => setPicking(undefined)}>
+      <Sheet title="What happened?" onClose={() => finishPicking({})}>
+        <ActionChoice match={match} current={draft} onPick={finishPicking} />
+      </Sheet>
+    );
+  }
+  if (picking) {
+    const pick = (number?: number): void => finishPicking({ [picking.field]: number });
+    return (
+      <Sheet title={picking.label} note={teamName(match, draft.team)} onClose={() => finishPicking({})}>
         <NumberChoice doc={doc} team={draft.team} current={draft[picking.field]} onPick={pick} />
         {picking === PLAYER && (
           <Button small testID="pick-nobody" preset="quiet" label="No player" onPress={() => pick()} />
@@ -127,17 +136,24 @@ export function EventSheet({ doc, event, onClose }: EventSheetProps): ReactNode 
             value={draft.team}
             onChange={(team) => change({ team })}
           />
-          <TypeFields match={match} draft={draft} onChange={change} />
+          <LinkRow
+            testID="event-type"
+            icon="flash-outline"
+            label={actionLabel(draft)}
+            value="Event"
+            onPress={() => startPicking('action')}
+          />
           {slotsOf(draft).map((slot) => {
             const number = draft[slot.field];
-            const note = number === undefined ? 'Not chosen' : playerText(doc, draft.team, number);
+            const who = number === undefined ? 'Choose a player' : playerText(doc, draft.team, number);
             return (
               <LinkRow
                 key={slot.testID}
                 testID={slot.testID}
                 icon={slot.icon}
-                label={slot.label}
-                note={note}
+                label={who}
+                aria-label={`${slot.label}: ${who}`}
+                value={slot.label}
                 onPress={() => startPicking(slot)}
               />
             );

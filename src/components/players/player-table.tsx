@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
+import { ChoiceGrid } from '@/components/ui/choice-grid';
 import { Icon } from '@/components/ui/icon';
-import { Pills } from '@/components/ui/pills';
 import { Sheet } from '@/components/ui/sheet';
 import { layout, Row } from '@/components/ui/stack';
 import { Tap } from '@/components/ui/tap';
@@ -74,7 +74,7 @@ export function PlayerTable({ doc, team }: { doc: MatchDoc; team: Team }): React
       {open && <PlayerSheet doc={doc} team={team} player={open} onClose={() => setOpenNumber(undefined)} />}
       {ordering && (
         <Sheet title="Sort by" onClose={() => setOrdering(false)}>
-          <Pills label="Sort by" choices={CHOICES} value={order} onChange={choose} />
+          <ChoiceGrid label="Sort by" choices={CHOICES} value={order} onChange={choose} />
         </Sheet>
       )}
     </Card>

@@ -2,7 +2,15 @@ import { FORMATS } from '@/constants/formats';
 
 import { EVENT_KINDS, type EventGroup, isScore, isTeamEvent } from '../match/event-types';
 import { runningScore, type ScoredEvent } from '../match/score';
-import { EVENT_TYPES, type EventType, type Match, type MatchDoc } from '../match/types';
+import {
+  EVENT_TYPES,
+  type EventType,
+  type Match,
+  type MatchDoc,
+  type MatchEvent,
+  SUB_REASONS,
+} from '../match/types';
+import { eventLabel } from '../match/wording';
 import { hasGoalKicks } from '../players/figures';
 
 export const ENTRY_GROUPS = [
@@ -28,7 +36,23 @@ function isPlayed({ format, rules }: Match, type: EventType): boolean {
   return EVENT_KINDS[type].group !== 'stat' || FORMATS[format].stats.some((stat) => stat === type);
 }
 
-/** The types of one group that can happen under this match's rules. */
-export function typesIn(match: Match, group: EventGroup): EventType[] {
-  return EVENT_TYPES.filter((type) => EVENT_KINDS[type].group === group && isPlayed(match, type));
+/** What happened, apart from when and to whom. */
+export type Action = Pick<MatchEvent, 'type' | 'reason' | 'longRange'>;
+
+export function actionLabel({ type, reason, longRange }: Action): string {
+  return eventLabel({ type, reason, longRange } as MatchEvent);
+}
+
+function variantsOf({ rules }: Match, type: EventType): Action[] {
+  // Every field is given, so that one action laid over another leaves nothing of it.
+  const plain = { type, reason: undefined, longRange: undefined };
+  if (type === 'sub') return SUB_REASONS.map((reason) => ({ ...plain, reason }));
+  return type === 'dropGoal' && rules.longRangePoints > 0 ? [plain, { ...plain, longRange: true }] : [plain];
+}
+
+/** The actions of one group that can happen under this match's rules. */
+export function actionsIn(match: Match, group: EventGroup): Action[] {
+  return EVENT_TYPES.filter((type) => EVENT_KINDS[type].group === group && isPlayed(match, type)).flatMap(
+    (type) => variantsOf(match, type),
+  );
 }
