@@ -81,6 +81,8 @@ test('a log of 2,000 events opens at the newest, draws few rows, and scrolls to 
 }) => {
   await openLogOf(2000, { app, page });
   expect(await app.id('log-row').count()).toBeLessThan(60);
+  // A list that recycles its rows needs timers to follow a scroll.
+  await page.clock.resume();
   await row(page, 'Try').hover();
   await expect(async () => {
     await page.mouse.wheel(0, -500_000);
