@@ -31,6 +31,8 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
   error?: string | boolean;
   /** A whole number: number pad, display face, and selected on focus so that typing replaces it. */
   numeric?: boolean;
+  /** For a field that sits on the page, not on a card. */
+  raised?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
@@ -42,6 +44,7 @@ export function Field({
   icon,
   error,
   numeric,
+  raised,
   style,
   onFocus,
   onBlur,
@@ -52,7 +55,9 @@ export function Field({
   const [focused, setFocused] = useState(false);
   return (
     <Column gap={SPACE.xs} style={style}>
-      <View style={[styles.box, focused && styles.focused, !!error && styles.invalid]}>
+      <View
+        style={[styles.box, raised && styles.raised, focused && styles.focused, !!error && styles.invalid]}
+      >
         {icon && <Icon name={icon} tone="soft" size={18} />}
         {prefix !== undefined && (
           <Txt variant="caption" tone="soft" style={styles.prefix}>
@@ -102,6 +107,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.page,
   },
+  raised: { backgroundColor: colors.card },
   focused: { borderColor: colors.brand },
   invalid: { borderColor: colors.live },
   prefix: { minWidth: 38 },

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { MatchList } from '@/components/home/match-list';
+import { UnreadableNote } from '@/components/home/unreadable-note';
+import { Screen } from '@/components/shell/screen';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Wordmark } from '@/components/ui/mark';
+import { useMatches } from '@/store/matches';
+
+function History(): ReactNode {
+  const rows = useMatches((state) => state.rows);
+  if (rows.length > 0) return <MatchList rows={rows} />;
+  return (
+    <EmptyState
+      icon="stopwatch-outline"
+      title="No matches yet"
+      message="Name two teams and you are ready for kick-off. It all works with no signal and no account."
+    />
+  );
+}
+
+export default function Home(): ReactNode {
+  return (
+    <Screen
+      back={false}
+      scroll={false}
+      title={
+        <View accessible role="heading" aria-level={1} aria-label="Ruckside">
+          <Wordmark />
+        </View>
+      }
+      footer={
+        <Button
+          grow
+          testID="new-match"
+          icon="add"
+          label="New match"
+          onPress={() => router.navigate('/new')}
+        />
+      }
+    >
+      <UnreadableNote />
+      <History />
+    </Screen>
+  );
+}

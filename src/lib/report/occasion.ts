@@ -1,0 +1,35 @@
+import dayjs from 'dayjs';
+
+import { FORMATS } from '@/constants/formats';
+
+import type { Match, Score } from '../match/types';
+import { statusText } from '../match/wording';
+
+/** "Sat 9 Jan 2027". */
+export function fullDate(instant: string): string {
+  return dayjs(instant).format('ddd D MMM YYYY');
+}
+
+/** "Sat 9 Jan", where the year is known from around it. */
+export function shortDate(instant: string): string {
+  return dayjs(instant).format('ddd D MMM');
+}
+
+/** "Today", or as much of the date as sets it apart from today. */
+export function nearDate(instant: string, today: number): string {
+  if (dayjs(instant).isSame(today, 'day')) return 'Today';
+  return dayjs(instant).isSame(today, 'year') ? shortDate(instant) : fullDate(instant);
+}
+
+/** "Sat 9 Jan · 15s · The Rec". */
+export function occasionText({ format, venue }: Pick<Match, 'format' | 'venue'>, date: string): string {
+  return [date, FORMATS[format].label, venue].filter(Boolean).join(' · ');
+}
+
+/** "Harbour RFC 24, Old Millians 20. Full time", for a screen reader. */
+export function resultSpoken(
+  match: Pick<Match, 'homeName' | 'awayName' | 'status' | 'period' | 'abandoned'>,
+  score: Score,
+): string {
+  return `${match.homeName} ${score.home}, ${match.awayName} ${score.away}. ${statusText(match).long}`;
+}
