@@ -25,6 +25,9 @@ function drive(page) {
       for (const target of targets) await (typeof target === 'string' ? app.id(target) : target).click();
     },
 
+    /** Presses one of the elements that share a test ID. */
+    tapNth: (testID, index) => app.id(testID).nth(index).click(),
+
     fill: (testID, text) => app.id(testID).fill(text),
 
     /** Moves the time on. Each timer fires at most once, as when a locked phone wakes. */

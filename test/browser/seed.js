@@ -1,19 +1,7 @@
-import { FORMATS } from '@/constants/formats';
 import { createMatch } from '@/lib/match/create';
 import { encodeMatch } from '@/store/match-format';
 
-const SETUP = {
-  homeName: 'Harbour RFC',
-  awayName: 'Old Millians',
-  homeKit: 'green',
-  awayKit: 'navy',
-  format: 'union15',
-  rules: FORMATS.union15.rules,
-  durationMin: 80,
-  clockMode: 'up',
-  etEnabled: false,
-  etHalfMin: 10,
-};
+import { setupOf } from '../fixtures/match';
 
 /**
  * Stores a match too long to tap in, and returns its address. Each step is `[ms from the start, command]`,
@@ -24,7 +12,7 @@ export async function seedMatch(page, steps, { setup, sheets = { home: [], away:
   const start = (await page.evaluate(() => Date.now())) - steps.at(-1)[0];
   const doc = steps.reduce(
     (current, [ms, command]) => command(current, start + ms),
-    createMatch('seeded', { ...SETUP, ...setup }, sheets, start),
+    createMatch('seeded', setupOf(setup), sheets, start),
   );
   await page.evaluate(
     (text) =>

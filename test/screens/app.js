@@ -43,6 +43,9 @@ export async function tap(...targets) {
   }
 }
 
+/** Presses one of the elements that share a test ID. */
+export const tapNth = (testID, index) => tap(screen.getAllByTestId(testID).at(index));
+
 export async function fill(testID, text) {
   fireEvent.changeText(screen.getByTestId(testID), text);
   await settle();

@@ -1,22 +1,8 @@
-import { FORMATS } from '@/constants/formats';
-
 import { disk, wipeDisk } from '../fakes/storage';
-
-export const SETUP = {
-  homeName: 'Harbour RFC',
-  awayName: 'Old "Millians"',
-  homeKit: 'green',
-  awayKit: 'navy',
-  format: 'union15',
-  rules: FORMATS.union15.rules,
-  durationMin: 80,
-  clockMode: 'up',
-  etEnabled: true,
-  etHalfMin: 10,
-};
+import { KICK_OFF, setupOf } from '../fixtures/match';
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2027-01-09T15:00:00Z') });
+  jest.useFakeTimers({ now: KICK_OFF });
   wipeDisk();
 });
 
@@ -52,7 +38,10 @@ export async function launchApp() {
     state: app.useMatches.getState,
     /** Adds a match, runs the commands on it and waits for the save. */
     async play(...commands) {
-      const id = app.addMatch(SETUP, { home: [], away: [] });
+      const id = app.addMatch(setupOf({ awayName: 'Old "Millians"', etEnabled: true }), {
+        home: [],
+        away: [],
+      });
       for (const command of commands) app.runCommand(id, command);
       await settle();
       return id;

@@ -19,6 +19,8 @@ interface MomentFieldsProps {
 
 /** Typing a time picks its period; picking a period brings the time inside it. */
 export function MomentFields({ doc, now, moment, valid, onChange }: MomentFieldsProps): ReactNode {
+  // Typing 41 passes through 4, which must not decide whose 41st minute is meant.
+  const [preferred, setPreferred] = useState(moment.period);
   const [resets, setResets] = useState(0);
   const shownMs = periodOffsetMs(doc.match, moment.period) + moment.clockMs;
   const periods = periodsUpTo(doc.match.period).map((value) => ({
@@ -28,6 +30,7 @@ export function MomentFields({ doc, now, moment, valid, onChange }: MomentFields
   }));
   const choosePeriod = (period: Period): void => {
     onChange(reachedMoment(doc, { period, clockMs: shownMs - periodOffsetMs(doc.match, period) }, now));
+    setPreferred(period);
     setResets(resets + 1);
   };
   return (
@@ -42,7 +45,7 @@ export function MomentFields({ doc, now, moment, valid, onChange }: MomentFields
         label="Match time"
         initialMs={shownMs}
         error={valid ? undefined : notReachedText(doc, now)}
-        onChange={(ms) => onChange(ms === undefined ? undefined : momentShown(doc, ms, moment.period, now))}
+        onChange={(ms) => onChange(ms === undefined ? undefined : momentShown(doc, ms, preferred, now))}
       />
     </>
   );

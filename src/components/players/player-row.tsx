@@ -62,7 +62,7 @@ export function PlayerRow({ doc, team, player, now, onPress }: PlayerRowProps): 
       <Shirt kit={teamKit(doc.match, team)} size={32} number={number} />
       <Column grow gap={0}>
         <Row gap={0}>
-          <Txt variant="strong" lines={2} style={layout.grow}>
+          <Txt testID="player-name" variant="strong" lines={2} style={layout.grow}>
             {player.name ?? who}
           </Txt>
           {columns.map((id) => (
