@@ -46,6 +46,10 @@ export function draftValues(): SetupValues {
   return { ...blankValues(useSettings.getState()), ...useDraft.getState().changes };
 }
 
+export function draftSheets(): SizedSheets | undefined {
+  return useDraft.getState().sheets;
+}
+
 export function keepDraftValues(values: SetupValues): void {
   const changes = changedValues(values, blankValues(useSettings.getState()));
   draft.change((current) => ({ ...current, changes }));
@@ -61,7 +65,7 @@ export function clearDraft(): void {
 
 /** Turns the draft into a match, and gives its id. */
 export function startDraft(setup: MatchSetup): string {
-  const id = addMatch(setup, fitSheets(useDraft.getState().sheets, setup.rules));
+  const id = addMatch(setup, fitSheets(draftSheets(), setup.rules));
   clearDraft();
   return id;
 }

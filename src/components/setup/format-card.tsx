@@ -5,14 +5,14 @@ import { Keyboard } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Pills } from '@/components/ui/pills';
-import { layout, Row } from '@/components/ui/stack';
-import { Txt } from '@/components/ui/txt';
+import { Column, Row } from '@/components/ui/stack';
 import { FORMAT_IDS, FORMATS, type Format, type Rules } from '@/constants/formats';
 import { formatValues } from '@/lib/setup/match-form';
 import { ruleTerms, sameRules, withUnionValues } from '@/lib/setup/rule-sets';
 import { saveRuleSet, useRuleSets } from '@/store/rule-sets';
 import { useSettings } from '@/store/settings';
 
+import { RulesLine } from './rules-line';
 import { RulesSheet } from './rules-sheet';
 import { fillIn, type SetupForm } from './use-setup-form';
 
@@ -46,11 +46,9 @@ export function FormatCard({ form }: { form: SetupForm }): ReactNode {
         />
       )}
       <Row gap={0}>
-        <Txt testID="rules-line" variant="caption" tone="soft" style={layout.grow}>
-          {ruleTerms(format, rules)
-            .map((term) => term.replace(/ /g, '\u00a0'))
-            .join('\u00a0· ')}
-        </Txt>
+        <Column grow>
+          <RulesLine format={format} rules={rules} />
+        </Column>
         {!editing && !sameRules(rules, withUnionValues(rules)) && (
           <Button
             testID="union-values"

@@ -19,7 +19,7 @@ import { TextEntry } from './form-fields';
 import { KitSheet } from './kit-sheet';
 import { fillIn, type SetupForm } from './use-setup-form';
 
-export const SIDE_LABELS: PerTeam<string> = { home: 'Home', away: 'Away' };
+const SIDE_LABELS: PerTeam<string> = { home: 'Home', away: 'Away' };
 
 function TeamEntry({ form, team }: { form: SetupForm; team: Team }): ReactNode {
   const styles = useStyles();
