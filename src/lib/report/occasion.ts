@@ -2,8 +2,10 @@ import dayjs from 'dayjs';
 
 import { FORMATS } from '@/constants/formats';
 
-import type { Match, Score } from '../match/types';
-import { statusText } from '../match/wording';
+import { minuteText, PERIOD_LABELS } from '../match/periods';
+import { periodScores } from '../match/score';
+import type { Match, MatchDoc, Score } from '../match/types';
+import { scoreText, statusText } from '../match/wording';
 
 /** "Sat 9 Jan 2027". */
 export function fullDate(instant: string): string {
@@ -32,4 +34,17 @@ export function resultSpoken(
   score: Score,
 ): string {
   return `${match.homeName} ${score.home}, ${match.awayName} ${score.away}. ${statusText(match).long}`;
+}
+
+/** What goes under a score that stands still: "1H 17–13 · 2H 7–7", "After extra time", "Abandoned at 52′". */
+export function outcomeText(doc: MatchDoc): string {
+  const { match } = doc;
+  const { period, periodElapsedMs: clockMs } = match;
+  const status = statusText(match).long;
+  const begun = period !== 'h1' || clockMs > 0;
+  if (match.abandoned && begun) return `${status} at ${minuteText(match, { period, clockMs })}`;
+  if (period !== 'h2') return status;
+  return periodScores(doc)
+    .map((half) => `${PERIOD_LABELS[half.period]} ${scoreText(half.score)}`)
+    .join(' · ');
 }
