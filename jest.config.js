@@ -5,6 +5,9 @@ const shared = {
   moduleNameMapper: {
     '^@/device/storage$': '<rootDir>/test/fakes/storage',
     '^@/(.*)$': '<rootDir>/src/$1',
+    // The source, as Metro picks: in the compiled copy, Babel cannot find the gesture's worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   // nanoid ships as an ES module only.
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(nanoid|')),

@@ -14,6 +14,7 @@ import type { LogTask } from './task';
 /** A log of up to this many rows is drawn whole, so that a screen reader or a search finds every row. */
 const WHOLE_LOG_ROWS = 120;
 const WHOLE_LOG_DISTANCE = WHOLE_LOG_ROWS * 60;
+const AT_ONCE = { animated: false };
 const NO_ANCHOR = { disabled: true };
 
 interface LogRowsProps {
@@ -34,9 +35,13 @@ export function LogRows({ doc, rows, onTask }: LogRowsProps): ReactNode {
 
   const showNewest = (): void => {
     const seq = rows.at(-1)?.event.seq ?? 0;
-    if (seq > shownSeq.current) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-    // The end keeps moving until the last row has been measured.
-    if (list.current?.getLayout(rows.length - 1)?.isHeightMeasured) shownSeq.current = doc.match.nextSeq - 1;
+    const arrived = seq > shownSeq.current;
+    // FlashList's own scroll waits for a timer, which would show the top for a frame.
+    if (arrived) list.current?.getNativeScrollRef()?.scrollToEnd(AT_ONCE);
+    // The end keeps moving until the last row is measured, and on a phone until it is mounted.
+    if (!list.current?.getLayout(rows.length - 1)?.isHeightMeasured) return;
+    if (arrived) list.current.scrollToEnd(AT_ONCE);
+    shownSeq.current = seq;
   };
 
   return (
