@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import { MARK_BALL, MARK_POST_WIDTH, MARK_POSTS, MARK_SIDE } from '@/constants/mark';
+import { MARK_PATH, MARK_SIDE } from '@/constants/mark';
 import { useColors } from '@/hooks/use-theme';
 
 import { Row } from './stack';
@@ -10,8 +10,7 @@ import { displayStyle, Txt } from './txt';
 export function Mark({ size, color }: { size: number; color: string }): ReactNode {
   return (
     <Svg aria-hidden width={size} height={size} viewBox={`0 0 ${MARK_SIDE} ${MARK_SIDE}`}>
-      <Path d={MARK_POSTS} fill="none" stroke={color} strokeWidth={MARK_POST_WIDTH} strokeLinecap="round" />
-      <Path d={MARK_BALL} fill={color} />
+      <Path d={MARK_PATH} fill={color} />
     </Svg>
   );
 }
