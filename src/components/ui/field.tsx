@@ -11,7 +11,7 @@ import { Txt } from './txt';
 export function FieldError({ message }: { message?: string }): ReactNode {
   if (!message) return null;
   return (
-    <Row role="alert" gap={SPACE.xs}>
+    <Row testID="field-error" role="alert" gap={SPACE.xs}>
       <Icon name="alert-circle" size={15} tone="live" />
       <Txt variant="caption" tone="live" style={layout.grow}>
         {message}
