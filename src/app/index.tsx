@@ -17,7 +17,7 @@ function History(): ReactNode {
     <EmptyState
       icon="stopwatch-outline"
       title="No matches yet"
-      message="Name two teams and you are ready for kick-off. It all works with no signal and no account."
+      message="Name two teams and you are ready for kick-off. No signal or account needed."
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ScorePair } from '@/components/match/score-line';
+import { nameLines, ScorePair } from '@/components/match/score-line';
 import { Shirt } from '@/components/ui/shirt';
 import { layout, Row } from '@/components/ui/stack';
 import { displayStyle, Txt } from '@/components/ui/txt';
@@ -10,6 +10,9 @@ import { themedStyles } from '@/hooks/use-theme';
 import { occasionText, shortDate } from '@/lib/report/occasion';
 
 import { MatchLink, type MatchLinkProps } from './match-link';
+
+/** What a line of a name holds on the narrowest phone. */
+const LINE_LETTERS = 9;
 
 interface ResultRowProps extends MatchLinkProps {
   /** A month's rows join into one card, whose ends these are. */
@@ -26,11 +29,20 @@ export function ResultRow({ row, first, last, onDelete }: ResultRowProps): React
       <MatchLink row={row} onDelete={onDelete}>
         <Row gap={SPACE.xs}>
           <Shirt kit={row.homeKit} />
-          <Txt variant="name" lines={2} style={[layout.grow, styles.name]}>
+          <Txt
+            variant="name"
+            lines={nameLines(row.homeName, LINE_LETTERS)}
+            style={[layout.grow, styles.name]}
+          >
             {row.homeName}
           </Txt>
           <ScorePair row={row} height={29} />
-          <Txt variant="name" lines={2} align="right" style={[layout.grow, styles.name]}>
+          <Txt
+            variant="name"
+            lines={nameLines(row.awayName, LINE_LETTERS)}
+            align="right"
+            style={[layout.grow, styles.name]}
+          >
             {row.awayName}
           </Txt>
           <Shirt kit={row.awayKit} />

@@ -12,6 +12,12 @@ import type { Team } from '@/lib/match/types';
 import { statusText, teamKit, teamName } from '@/lib/match/wording';
 import { occasionText } from '@/lib/report/occasion';
 
+/** A name wraps only if a space parts it into two lines of `letters`. Any other ends in an ellipsis. */
+export function nameLines(name: string, letters: number): number {
+  const space = name.lastIndexOf(' ', letters);
+  return space > 0 && name.length - space - 1 <= letters ? 2 : 1;
+}
+
 interface ScorePairProps {
   row: MatchRow;
   height: number;
@@ -62,7 +68,7 @@ export function ScoreLine({ row, date, testID, children }: ScoreLineProps): Reac
   );
   const name = (team: Team): ReactNode => (
     <View style={[layout.grow, team === 'home' ? styles.home : styles.away]}>
-      <Txt variant="name" align="center" lines={2} style={styles.name}>
+      <Txt variant="name" align="center" lines={nameLines(teamName(row, team), 12)} style={styles.name}>
         {teamName(row, team)}
       </Txt>
     </View>

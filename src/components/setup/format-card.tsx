@@ -8,7 +8,7 @@ import { Pills } from '@/components/ui/pills';
 import { Column, Row } from '@/components/ui/stack';
 import { FORMAT_IDS, FORMATS, type Format, type Rules } from '@/constants/formats';
 import { formatValues } from '@/lib/setup/match-form';
-import { ruleTerms, sameRules, withUnionValues } from '@/lib/setup/rule-sets';
+import { sameRules, withUnionValues } from '@/lib/setup/rule-sets';
 import { saveRuleSet, useRuleSets } from '@/store/rule-sets';
 import { useSettings } from '@/store/settings';
 
