@@ -1,17 +1,28 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 
 import { ClockText } from '@/components/match/clock-text';
 import { SheetEditor } from '@/components/sheet/sheet-editor';
 import { MatchRoute } from '@/components/shell/match-route';
+import { SPACE } from '@/constants/tokens';
 import { matchHref } from '@/hooks/navigation';
 import { parseShirtNumber, setSheets, sheetsOf } from '@/lib/match/sheets';
-import type { MatchDoc } from '@/lib/match/types';
+import type { MatchDoc, PerTeam, SheetRow } from '@/lib/match/types';
 import { runCommand } from '@/store/matches';
+
+const INSET = { marginRight: SPACE.sm };
 
 function Sheets({ doc }: { doc: MatchDoc }): ReactNode {
   const { team, number = '' } = useLocalSearchParams<{ team?: string; number?: string }>();
   const { match } = doc;
+  const unsaved = useRef<PerTeam<SheetRow[]>>(undefined);
+  // The router cannot hold a browser's own Back for a question, so names left that way are kept.
+  useEffect(
+    () => () => {
+      if (unsaved.current) runCommand(match.id, setSheets(unsaved.current));
+    },
+    [match.id],
+  );
   return (
     <SheetEditor
       setup={match}
@@ -20,10 +31,16 @@ function Sheets({ doc }: { doc: MatchDoc }): ReactNode {
       back={matchHref(match.id)}
       right={
         match.status === 'live' && (
-          <ClockText doc={doc} variant="name" tone="live" style={{ marginRight: 8 }} />
+          <ClockText doc={doc} variant="name" tone={match.clockRunning ? 'live' : 'soft'} style={INSET} />
         )
       }
-      onSave={(sheets) => runCommand(match.id, setSheets(sheets))}
+      onUnsaved={(sheets) => {
+        unsaved.current = sheets;
+      }}
+      onSave={(sheets) => {
+        unsaved.current = undefined;
+        runCommand(match.id, setSheets(sheets));
+      }}
     />
   );
 }
