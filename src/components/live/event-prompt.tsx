@@ -51,8 +51,8 @@ export function AskingPrompt({ doc, event, onOpen }: EventProps & { onOpen: Open
         </Txt>
       )}
       <PromptText
-        main={longRange ? `${asks}?` : `${label}. ${group === 'stat' ? 'By whom' : asks}?`}
-        under={group === 'stat' ? 'Tap a number, or carry on' : teamName(match, event.team)}
+        main={group === 'stat' ? label : `${longRange ? '' : `${label}. `}${asks}?`}
+        under={group === 'stat' ? `${asks}? Optional` : teamName(match, event.team)}
       />
       {longRange && <LongRange doc={doc} event={event} />}
       <Offer

@@ -36,7 +36,7 @@ interface JerseyProps {
 
 function StateMark({ state, cameOn }: Pick<JerseyProps, 'state' | 'cameOn'>): ReactNode {
   const glyph = HELD_GLYPHS[state];
-  if (glyph) return <EventIcon outlined glyph={glyph} size={13} color={HELD_LOOKS[state]?.text} />;
+  if (glyph) return <EventIcon plain glyph={glyph} size={13} color={HELD_LOOKS[state]?.text} />;
   return <SubArrow side={cameOn ? 'on' : 'off'} size={13} />;
 }
 
@@ -98,8 +98,8 @@ export const Jersey = memo(function Jersey({
 });
 
 const useStyles = themedStyles((colors) => ({
-  jersey: { flex: 1, borderRadius: 10, borderWidth: 1.5, backgroundColor: colors.card },
-  off: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.soft, backgroundColor: colors.page },
+  jersey: { flex: 1, borderRadius: 10, borderWidth: 1, backgroundColor: colors.card },
+  off: { borderStyle: 'dashed', borderColor: colors.soft, backgroundColor: colors.page },
   number: displayStyle(24),
   mark: { position: 'absolute', left: 1, bottom: 1 },
   badge: {

@@ -26,12 +26,12 @@ const ICONS: Record<Exclude<EventGlyph, 'yellow' | 'red' | 'posts' | 'ball'>, Ic
 interface EventIconProps {
   glyph: EventGlyph;
   size?: number;
-  /** Cards keep their own colour, and take this one as an outline only when `outlined`. */
+  /** Cards keep their own colour, unless `plain`. */
   color?: string;
-  outlined?: boolean;
+  plain?: boolean;
 }
 
-export function EventIcon({ glyph, size = 18, color, outlined }: EventIconProps): ReactNode {
+export function EventIcon({ glyph, size = 18, color, plain }: EventIconProps): ReactNode {
   const colors = useColors();
   const ink = color ?? colors.ink;
   if (glyph === 'posts') return <Mark size={size} color={ink} />;
@@ -47,9 +47,9 @@ export function EventIcon({ glyph, size = 18, color, outlined }: EventIconProps)
       ) : (
         <Path
           d={CARD}
-          fill={SIGNALS[glyph]}
-          stroke={outlined ? ink : SIGNALS[glyph]}
-          strokeWidth={outlined ? 1.6 : 2.6}
+          fill={plain ? ink : SIGNALS[glyph]}
+          stroke={plain ? ink : SIGNALS[glyph]}
+          strokeWidth={2.6}
           strokeLinejoin="round"
         />
       )}

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { RADIUS, SIGNALS, SPACE, TARGET } from '@/constants/tokens';
+import { RADIUS, SIGNALS, TARGET } from '@/constants/tokens';
 import type { TimerKind } from '@/lib/match/types';
 
 export const CHIP_COLORS: Record<TimerKind, { ground: string; text: string }> = {
@@ -12,6 +12,4 @@ export const CHIP_COLORS: Record<TimerKind, { ground: string; text: string }> = 
 
 export const chipStyles = StyleSheet.create({
   chip: { height: TARGET, borderRadius: RADIUS.tile, overflow: 'hidden' },
-  roomy: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingHorizontal: SPACE.sm },
-  tight: { justifyContent: 'center', paddingHorizontal: 6 },
 });

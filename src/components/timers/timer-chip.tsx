@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextStyle } from 'react-native';
 
 import { layout, Row } from '@/components/ui/stack';
 import { Tap } from '@/components/ui/tap';
 import { displayStyle, Txt } from '@/components/ui/txt';
-import { SIGNALS } from '@/constants/tokens';
+import { SIGNALS, SPACE } from '@/constants/tokens';
 import { overdueText, timerSpoken, timerTime } from '@/lib/match/timer-wording';
 import type { LiveTimer } from '@/lib/match/timers';
 import type { MatchDoc, TimerKind } from '@/lib/match/types';
@@ -15,20 +15,24 @@ import { CHIP_COLORS, chipStyles } from './chip-style';
 
 const SHORT_LABELS: Record<TimerKind, string> = { sinBin: 'Bin', hia: 'HIA', blood: 'Bld', redCard: 'Red' };
 
+/** How much of the strip a chip has: a half, a quarter, or what is left beside a question. */
+export type ChipRoom = 'wide' | 'narrow' | 'least';
+
 interface TimerChipProps {
   doc: MatchDoc;
   timer: LiveTimer;
-  /** Three or more share the strip. */
-  tight: boolean;
+  room: ChipRoom;
   onPress: (timer: LiveTimer) => void;
 }
 
 /** A running timer, which drains; or one that has run out and needs a single tap. */
-export function TimerChip({ doc, timer, tight, onPress }: TimerChipProps): ReactNode {
+export function TimerChip({ doc, timer, room, onPress }: TimerChipProps): ReactNode {
   const { kind, event, durationMs, leftMs } = timer;
   const expired = timer.state === 'expired';
+  const wide = room === 'wide';
   const { ground, text } = expired ? { ground: SIGNALS.back, text: SIGNALS.ink } : CHIP_COLORS[kind];
   const call = kind === 'redCard' ? 'Replace' : 'Return';
+  const reading = expired ? call : timerTime(timer);
   const number = event.playerNumber ?? '#?';
   const team = teamName(doc.match, event.team);
   const caption = (words: string, strong = false): ReactNode => (
@@ -36,43 +40,44 @@ export function TimerChip({ doc, timer, tight, onPress }: TimerChipProps): React
       variant={strong ? 'captionStrong' : 'caption'}
       color={text}
       lines={1}
-      maxFontSizeMultiplier={tight ? 1 : 1.15}
+      maxFontSizeMultiplier={wide ? 1.15 : 1}
+      style={expired && !wide && styles.close}
     >
       {words}
     </Txt>
   );
-  const figure = (
-    <Txt color={text} allowFontScaling={false} style={displayStyle(tight || expired ? 19 : 24)}>
-      {expired ? call : timerTime(timer)}
+  const figure = (style: TextStyle): ReactNode => (
+    <Txt color={text} allowFontScaling={false} style={style}>
+      {reading}
     </Txt>
+  );
+  const time = expired ? (
+    <View style={wide && styles.end}>
+      {figure(wide ? styles.medium : styles.small)}
+      {caption(overdueText(timer))}
+    </View>
+  ) : (
+    <Row gap={0} style={styles.spread}>
+      {room === 'narrow' && caption(SHORT_LABELS[kind])}
+      {figure(wide ? styles.large : styles.medium)}
+    </Row>
   );
   return (
     <Tap
       testID="timer-chip"
-      label={`${timerSpoken(doc, timer)}, ${expired ? call : timerTime(timer)}`}
+      label={`${timerSpoken(doc, timer)}, ${reading}`}
       onPress={() => onPress(timer)}
-      style={[chipStyles.chip, tight ? chipStyles.tight : chipStyles.roomy, { backgroundColor: ground }]}
+      style={[chipStyles.chip, wide ? styles.wide : styles.narrow, { backgroundColor: ground }]}
     >
-      {tight ? (
-        <>
-          {caption(`${number} ${team}`, true)}
-          <Row gap={0} style={styles.spread}>
-            {caption(expired ? overdueText(timer) : SHORT_LABELS[kind])}
-            {figure}
-          </Row>
-        </>
+      {wide ? (
+        <View style={layout.grow}>
+          {caption(`${expired ? `${SHORT_LABELS[kind]} over` : TIMER_LABELS[kind]} · ${number}`, true)}
+          {caption(team)}
+        </View>
       ) : (
-        <>
-          <View style={layout.grow}>
-            {caption(`${expired ? `${SHORT_LABELS[kind]} over` : TIMER_LABELS[kind]} · ${number}`, true)}
-            {caption(team)}
-          </View>
-          <View style={styles.end}>
-            {figure}
-            {expired && caption(overdueText(timer))}
-          </View>
-        </>
+        caption(`${number} ${team}`, true)
       )}
+      {time}
       {!expired && durationMs > 0 && (
         <View style={[styles.drain, { width: `${clamp(leftMs / durationMs, 0, 1) * 100}%` }]} />
       )}
@@ -81,7 +86,13 @@ export function TimerChip({ doc, timer, tight, onPress }: TimerChipProps): React
 }
 
 const styles = StyleSheet.create({
+  wide: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingHorizontal: SPACE.sm },
+  narrow: { justifyContent: 'center', paddingHorizontal: 5 },
   spread: { justifyContent: 'space-between' },
   end: { alignItems: 'flex-end' },
+  close: { marginVertical: -1 },
+  large: displayStyle(24),
+  medium: displayStyle(19),
+  small: { ...displayStyle(16), lineHeight: 16, paddingHorizontal: 0 },
   drain: { position: 'absolute', left: 0, bottom: 0, height: 3, backgroundColor: SIGNALS.shade },
 });

@@ -15,6 +15,7 @@ import { timerTime } from '@/lib/match/timer-wording';
 import type { LiveTimer } from '@/lib/match/timers';
 import type { Command, MatchDoc } from '@/lib/match/types';
 import { playerText, teamKit, teamName, TIMER_LABELS } from '@/lib/match/wording';
+import { SECOND } from '@/lib/time';
 import { runCommand } from '@/store/matches';
 import { answerNotReturned, answerReturned } from '@/store/timer-actions';
 
@@ -28,7 +29,7 @@ interface TimerSheetProps {
 export function TimerSheet({ doc, timer, onClose }: TimerSheetProps): ReactNode {
   const { kind, event, durationMs } = timer;
   const { team, playerNumber } = event;
-  const [initialMs] = useState(Math.abs(timer.leftMs));
+  const [initialMs] = useState(Math.abs(Math.ceil(timer.leftMs / SECOND)) * SECOND);
   const [typedMs, setTypedMs] = useState<number>();
   const [picking, setPicking] = useState(false);
   const closing = (act: () => void) => (): void => {

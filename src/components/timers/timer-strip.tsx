@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { SubSheet } from '@/components/subs/sub-sheet';
 import { Enter } from '@/components/ui/motion';
@@ -9,16 +9,16 @@ import type { MatchDoc, Team } from '@/lib/match/types';
 import { answerReturned } from '@/store/timer-actions';
 
 import { OutcomeChip } from './outcome-chip';
-import { TimerChip } from './timer-chip';
+import { TimerChip, type ChipRoom } from './timer-chip';
 import { TimerSheet } from './timer-sheet';
 
 function needsOutcome({ state, kind }: LiveTimer): boolean {
   return state === 'expired' && (kind === 'hia' || kind === 'blood');
 }
 
-function widthOf(timer: LiveTimer): ViewStyle {
-  if (needsOutcome(timer)) return styles.outcome;
-  return timer.state === 'expired' ? styles.expired : styles.running;
+function roomAmong(timers: LiveTimer[]): ChipRoom {
+  if (timers.length <= 2) return 'wide';
+  return timers.length + timers.filter(needsOutcome).length <= 4 ? 'narrow' : 'least';
 }
 
 /** One line of chips. Four fit the narrowest phone; more scroll. */
@@ -41,11 +41,19 @@ export function TimerStrip({ doc, timers }: { doc: MatchDoc; timers: LiveTimer[]
           contentContainerStyle={styles.chips}
         >
           {timers.map((timer) => (
-            <Enter key={timer.event.id} effect="slide" style={widthOf(timer)}>
+            <Enter
+              key={timer.event.id}
+              effect="slide"
+              style={
+                needsOutcome(timer)
+                  ? [styles.outcome, timers.length <= 2 && styles.growing]
+                  : [styles.timer, styles.growing, timers.length <= 2 && styles.half]
+              }
+            >
               {needsOutcome(timer) ? (
                 <OutcomeChip doc={doc} timer={timer} />
               ) : (
-                <TimerChip doc={doc} timer={timer} tight={timers.length > 2} onPress={press} />
+                <TimerChip doc={doc} timer={timer} room={roomAmong(timers)} onPress={press} />
               )}
             </Enter>
           ))}
@@ -67,7 +75,8 @@ export function TimerStrip({ doc, timers }: { doc: MatchDoc; timers: LiveTimer[]
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, height: TARGET },
   chips: { flexGrow: 1, gap: 4 },
-  running: { flexGrow: 1, width: 80, maxWidth: 190 },
-  expired: { flexGrow: 1, width: 126, maxWidth: 200 },
-  outcome: { flexGrow: 2, width: 168, maxWidth: 280 },
+  timer: { width: 54, maxWidth: 200 },
+  half: { width: 168 },
+  outcome: { width: 168, maxWidth: 280 },
+  growing: { flexGrow: 1 },
 });

@@ -3,6 +3,7 @@ import type { Rules } from '@/constants/formats';
 import { memoByRef } from '../memo';
 import { MINUTE } from '../time';
 import { playedMs } from './clock';
+import { compareEvents } from './document';
 import { isTeamEvent, type TeamEvent } from './event-types';
 import type { EventType, MatchDoc, MatchEvent, TimerKind } from './types';
 
@@ -50,9 +51,13 @@ const ENDINGS: Partial<Record<EventType, { kind: TimerKind; back: boolean }>> = 
   sub: { kind: 'redCard', back: false },
 };
 
+function earlier(known: MatchEvent | undefined, event: MatchEvent): MatchEvent {
+  return known && compareEvents(known, event) < 0 ? known : event;
+}
+
 function end(spell: Spell, event: MatchEvent, back: boolean): void {
-  spell.clearedBy ??= event;
-  if (back) spell.backBy ??= event;
+  spell.clearedBy = earlier(spell.clearedBy, event);
+  if (back) spell.backBy = earlier(spell.backBy, event);
 }
 
 function startSpell(doc: MatchDoc, event: TeamEvent): Spell | undefined {
