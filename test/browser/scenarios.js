@@ -1,0 +1,14 @@
+import { expect } from './app';
+
+/** The same driver that test/screens/scenarios.js gives a scenario under Jest. */
+export function scenarioUi(app, page) {
+  return {
+    ...app,
+    async reads(expected) {
+      for (const [testID, value] of Object.entries(expected))
+        await expect(page.getByTestId(testID)).toHaveText([value].flat());
+    },
+    shows: (text) => expect(page.getByText(text).first()).toBeVisible(),
+    isDisabled: (testID) => expect(app.id(testID)).toBeDisabled(),
+  };
+}

@@ -1,0 +1,4 @@
+import { scoring } from '../scenarios/scoring';
+import { runScenarios } from './scenarios';
+
+runScenarios(scoring);
