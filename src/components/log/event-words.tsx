@@ -89,6 +89,6 @@ const useStyles = themedStyles((colors) => ({
   mirrored: { flexDirection: 'row-reverse' },
   player: { fontSize: 13, lineHeight: 17 },
   // The target is taller than the pill, and takes the row's padding so that the row barely grows.
-  assign: { justifyContent: 'center', width: TARGET, height: TARGET, marginTop: -3, marginBottom: -7 },
+  assign: { justifyContent: 'center', width: TARGET, height: TARGET, marginVertical: -4 },
   assignPill: { height: 32, borderRadius: RADIUS.pill, backgroundColor: colors.slate },
 }));
