@@ -24,7 +24,7 @@ export function ResultRow({ row, first, last, onDelete }: ResultRowProps): React
   const styles = useStyles();
   const occasion = occasionText(row, shortDate(row.createdAt));
   return (
-    <View style={[styles.slice, first && styles.first, last && styles.last]}>
+    <View style={[styles.slice, first && styles.first, last ? styles.last : styles.inner]}>
       {!first && <View style={styles.rule} />}
       <MatchLink row={row} onDelete={onDelete}>
         <Row gap={SPACE.xs}>
@@ -65,6 +65,8 @@ const useStyles = themedStyles((colors) => ({
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  // Matches the last row in height: FlashList ignores a difference of one point, which shows as a seam.
+  inner: { paddingBottom: 1 },
   rule: { height: 1, marginHorizontal: SPACE.md, backgroundColor: colors.line },
   name: displayStyle(16),
 }));
