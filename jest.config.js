@@ -4,6 +4,7 @@ const shared = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   moduleNameMapper: {
     '^@/device/storage$': '<rootDir>/test/fakes/storage',
+    '^@/device/share$': '<rootDir>/test/fakes/share',
     '^@/(.*)$': '<rootDir>/src/$1',
     // The source, as Metro picks: in the compiled copy, Babel cannot find the gesture's worklets.
     '^react-native-gesture-handler/ReanimatedSwipeable$':

@@ -60,6 +60,17 @@ export const SIGNALS = {
 
 export const MARK = { light: '#4DA344', deep: '#1D6423', glyph: '#FFFFFF' } as const;
 
+/** The image card, which looks the same whichever theme made it. */
+export const POSTER = {
+  from: '#22702A',
+  to: '#185A1E',
+  shade: '#06230A59',
+  tile: '#0E3812',
+  text: '#FFFFFF',
+  soft: '#CDEFC7',
+  accent: '#9BE58F',
+} as const;
+
 export const KIT_IDS = [
   'green',
   'navy',

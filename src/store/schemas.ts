@@ -11,6 +11,7 @@ import {
   type MatchSetup,
   PERIODS,
   type Player,
+  type ShareMark,
   type SheetRow,
   STATUSES,
   SUB_REASONS,
@@ -52,35 +53,6 @@ const setupFields = {
   etHalfMin: v.number(),
 } satisfies Fields<MatchSetup>;
 
-export const matchSchema = v.object({
-  ...setupFields,
-  id: v.string(),
-  status: v.picklist(STATUSES),
-  abandoned: v.boolean(),
-  period: v.picklist(PERIODS),
-  periodElapsedMs: v.number(),
-  clockRunning: v.boolean(),
-  clockStartedAt: v.optional(instant),
-  clockStoppedAt: v.optional(instant),
-  nextSeq: v.number(),
-  lastSharedAt: v.optional(instant),
-  createdAt: instant,
-  updatedAt: instant,
-} satisfies Fields<Match>);
-
-export const sheetRowSchema = v.object({
-  number: v.number(),
-  name: v.optional(v.string()),
-  starter: v.optional(v.boolean()),
-} satisfies Fields<SheetRow>);
-
-export const playerSchema = v.object({
-  ...sheetRowSchema.entries,
-  id: v.string(),
-  matchId: v.string(),
-  team: v.picklist(TEAMS),
-} satisfies Fields<Player>);
-
 export const eventSchema = v.object({
   id: v.string(),
   matchId: v.string(),
@@ -100,6 +72,44 @@ export const eventSchema = v.object({
   clockWasRunning: v.optional(v.boolean()),
   createdAt: instant,
 } satisfies Fields<MatchEvent>);
+
+const shareMarkSchema = v.object({
+  at: instant,
+  nextSeq: v.number(),
+  events: v.array(
+    v.pick(eventSchema, ['seq', 'type', 'team', 'period', 'clockMs', 'playerNumber', 'longRange', 'points']),
+  ),
+} satisfies Fields<ShareMark>);
+
+export const matchSchema = v.object({
+  ...setupFields,
+  id: v.string(),
+  status: v.picklist(STATUSES),
+  abandoned: v.boolean(),
+  period: v.picklist(PERIODS),
+  periodElapsedMs: v.number(),
+  clockRunning: v.boolean(),
+  clockStartedAt: v.optional(instant),
+  clockStoppedAt: v.optional(instant),
+  nextSeq: v.number(),
+  lastSharedAt: v.optional(instant),
+  shareMarks: v.optional(v.array(shareMarkSchema)),
+  createdAt: instant,
+  updatedAt: instant,
+} satisfies Fields<Match>);
+
+export const sheetRowSchema = v.object({
+  number: v.number(),
+  name: v.optional(v.string()),
+  starter: v.optional(v.boolean()),
+} satisfies Fields<SheetRow>);
+
+export const playerSchema = v.object({
+  ...sheetRowSchema.entries,
+  id: v.string(),
+  matchId: v.string(),
+  team: v.picklist(TEAMS),
+} satisfies Fields<Player>);
 
 export const rowSchema = v.object({
   ...v.pick(matchSchema, [

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { CLOCK_MODES } from '@/lib/match/types';
+import { CHANNELS, FIRST_CHOICE, SHARE_FORMATS, SHARE_SCOPES } from '@/lib/share/choices';
 
 import { createRecordStore } from './record-store';
 
@@ -10,6 +11,15 @@ const settingsSchema = v.object({
   durationMin: v.number(),
   etHalfMin: v.number(),
   vibration: v.boolean(),
+  /** The last choices on the Share screen. */
+  share: v.optional(
+    v.object({
+      format: v.picklist(SHARE_FORMATS),
+      scope: v.picklist(SHARE_SCOPES),
+      channel: v.picklist(CHANNELS),
+    }),
+    FIRST_CHOICE,
+  ),
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;
@@ -18,7 +28,14 @@ const settings = createRecordStore<Settings>({
   key: 'settings',
   version: 1,
   schema: settingsSchema,
-  initial: { theme: 'system', clockMode: 'up', durationMin: 80, etHalfMin: 10, vibration: true },
+  initial: {
+    theme: 'system',
+    clockMode: 'up',
+    durationMin: 80,
+    etHalfMin: 10,
+    vibration: true,
+    share: FIRST_CHOICE,
+  },
 });
 
 export const useSettings = settings.useRecord;

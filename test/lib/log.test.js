@@ -1,5 +1,6 @@
 import { applyDraft, draftOf, strandedKick } from '@/lib/log/draft';
-import { actionLabel, actionsIn, filteredLog } from '@/lib/log/groups';
+import { actionsIn, filteredLog } from '@/lib/log/groups';
+import { eventLabel } from '@/lib/match/wording';
 import { endPeriod } from '@/lib/match/period-commands';
 import { MINUTE } from '@/lib/time';
 
@@ -20,7 +21,7 @@ test.each([
   ['touch', 'stat', ['Knock-on', 'Penalty conceded']],
   ['league', 'score', ['Try', 'Conversion', 'Penalty', 'Drop goal', 'Long-range drop goal', 'Penalty try']],
 ])('%s offers only its own %s events', (format, group, labels) => {
-  expect(actionsIn(playMatch({ format }).doc.match, group).map(actionLabel)).toEqual(labels);
+  expect(actionsIn(playMatch({ format }).doc.match, group).map(eventLabel)).toEqual(labels);
 });
 
 describe('editing a converted try', () => {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { EventIcon } from '@/components/match/event-icon';
 import { HELD_LOOKS } from '@/components/match/player-tile';
-import { SubArrow } from '@/components/subs/sub-side';
+import { SubArrow } from '@/components/match/sub-arrow';
 import { layout } from '@/components/ui/stack';
 import { Tap } from '@/components/ui/tap';
 import { displayStyle, Txt } from '@/components/ui/txt';
@@ -37,7 +37,7 @@ interface JerseyProps {
 function StateMark({ state, cameOn }: Pick<JerseyProps, 'state' | 'cameOn'>): ReactNode {
   const glyph = HELD_GLYPHS[state];
   if (glyph) return <EventIcon plain glyph={glyph} size={13} color={HELD_LOOKS[state]?.text} />;
-  return <SubArrow side={cameOn ? 'on' : 'off'} size={13} />;
+  return <SubArrow way={cameOn ? 'on' : 'off'} />;
 }
 
 export const Jersey = memo(function Jersey({

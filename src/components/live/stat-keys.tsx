@@ -9,6 +9,7 @@ import { themedStyles } from '@/hooks/use-theme';
 import { EVENT_KINDS } from '@/lib/match/event-types';
 import type { Tally } from '@/lib/match/tally';
 import type { EventType } from '@/lib/match/types';
+import { hasGoalKicks } from '@/lib/players/figures';
 
 import { ActionKey, type KeyProps } from './action-key';
 
@@ -52,17 +53,18 @@ interface StatKeysProps {
 /** Two rows, or on a short phone one that slides, with the next key showing at its edge. */
 export function StatKeys({ id, format, rules, counts, waiting, compact }: StatKeysProps): ReactNode {
   const styles = useStyles();
-  const kicks = rules.points.conversion + rules.points.penalty > 0;
-  const keys = [...FORMATS[format].stats, ...(kicks ? (['kickMissed'] as const) : [])].map((type) => (
-    <StatKey
-      key={type}
-      id={id}
-      type={type}
-      waiting={waiting === type}
-      count={counts[type] ?? 0}
-      compact={compact}
-    />
-  ));
+  const keys = [...FORMATS[format].stats, ...(hasGoalKicks(rules) ? (['kickMissed'] as const) : [])].map(
+    (type) => (
+      <StatKey
+        key={type}
+        id={id}
+        type={type}
+        waiting={waiting === type}
+        count={counts[type] ?? 0}
+        compact={compact}
+      />
+    ),
+  );
   if (!compact) return <View style={styles.rows}>{keys}</View>;
   return (
     <ScrollView

@@ -2,8 +2,9 @@ import { Fragment, type ReactNode } from 'react';
 
 import { Heading } from '@/components/ui/card';
 import { ChoiceGrid } from '@/components/ui/choice-grid';
-import { type Action, actionLabel, actionsIn, ENTRY_GROUPS } from '@/lib/log/groups';
+import { type Action, actionsIn, ENTRY_GROUPS } from '@/lib/log/groups';
 import type { Match } from '@/lib/match/types';
+import { eventLabel } from '@/lib/match/wording';
 
 interface ActionChoiceProps {
   match: Match;
@@ -16,10 +17,10 @@ export function ActionChoice({ match, current, onPick }: ActionChoiceProps): Rea
   return ENTRY_GROUPS.map((group) => {
     const choices = actionsIn(match, group.value).map((value) => ({
       value,
-      label: actionLabel(value),
+      label: eventLabel(value),
       testID: ['event-type', value.type, value.reason, value.longRange && 'long'].filter(Boolean).join('-'),
     }));
-    const chosen = choices.find(({ label }) => label === actionLabel(current));
+    const chosen = choices.find(({ label }) => label === eventLabel(current));
     return (
       <Fragment key={group.value}>
         <Heading title={group.label} />

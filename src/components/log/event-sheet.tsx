@@ -9,7 +9,6 @@ import { Sheet } from '@/components/ui/sheet';
 import { Txt } from '@/components/ui/txt';
 import { useNow } from '@/hooks/use-now';
 import { applyDraft, blankDraft, type Draft, draftOf, numbersProblem, strandedKick } from '@/lib/log/draft';
-import { actionLabel } from '@/lib/log/groups';
 import { elapsedMs } from '@/lib/match/clock';
 import { EVENT_KINDS, type TeamEvent } from '@/lib/match/event-types';
 import type { MatchDoc, Moment } from '@/lib/match/types';
@@ -139,7 +138,7 @@ export function EventSheet({ doc, event, onClose }: EventSheetProps): ReactNode 
           <LinkRow
             testID="event-type"
             icon="flash-outline"
-            label={actionLabel(draft)}
+            label={eventLabel(draft)}
             value="Event"
             onPress={() => startPicking('action')}
           />

@@ -1,6 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { SubArrow } from '@/components/match/sub-arrow';
 import { IconButton } from '@/components/ui/button';
 import { Divider } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/stack';
@@ -12,8 +13,6 @@ import { subHint } from '@/lib/match/hints';
 import { REASON_LABELS, type SubPair } from '@/lib/match/substitutions';
 import type { MatchDoc, Team } from '@/lib/match/types';
 import { playerText } from '@/lib/match/wording';
-
-import { SubArrow } from './sub-side';
 
 interface PairListProps {
   doc: MatchDoc;
@@ -40,7 +39,7 @@ export function PairList({ doc, team, players, pairs, onRemove }: PairListProps)
                 <Row>
                   {(['on', 'off'] as const).map((side) => (
                     <Row key={side} grow gap={SPACE.xs}>
-                      <SubArrow side={side} size={14} />
+                      <SubArrow way={side} />
                       <Txt
                         variant={side === 'on' ? 'strong' : 'body'}
                         tone={side === 'on' ? 'ink' : 'soft'}

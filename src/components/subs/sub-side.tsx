@@ -3,8 +3,8 @@ import { useController, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { PlayerTile, TileGrid } from '@/components/match/player-tile';
+import { SubArrow } from '@/components/match/sub-arrow';
 import { Field, FieldError } from '@/components/ui/field';
-import { Icon } from '@/components/ui/icon';
 import { layout, Row } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
 import { useTimers } from '@/hooks/use-timers';
@@ -25,14 +25,6 @@ interface SubSideProps {
   onTap: (side: Side, number: number) => void;
 }
 
-export function SubArrow({ side, size = 16 }: { side: Side; size?: number }): ReactNode {
-  return side === 'on' ? (
-    <Icon name="arrow-up" size={size} tone="brand" />
-  ) : (
-    <Icon name="arrow-down" size={size} tone="live" />
-  );
-}
-
 /** Half of the substitution sheet: the players to choose from, and a field for any number. */
 export function SubSide({ doc, team, side, players, pairs, control, onTap }: SubSideProps): ReactNode {
   const { field, fieldState } = useController({
@@ -45,7 +37,7 @@ export function SubSide({ doc, team, side, players, pairs, control, onTap }: Sub
   return (
     <>
       <Row gap={6}>
-        <SubArrow side={side} />
+        <SubArrow way={side} />
         <Txt variant="heading" tone="soft" style={layout.grow}>
           {label}
         </Txt>

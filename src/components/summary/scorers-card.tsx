@@ -9,15 +9,7 @@ import { SPACE } from '@/constants/tokens';
 import { EVENT_KINDS } from '@/lib/match/event-types';
 import { TEAMS, type Match, type MatchDoc, type Team } from '@/lib/match/types';
 import { teamName } from '@/lib/match/wording';
-import { scorerLines, type ListedType, type ScorerLine } from '@/lib/report/scorers';
-
-/** Cards have their picture instead. */
-const HEADS: Partial<Record<ListedType, string>> = {
-  try: 'Tries',
-  conversion: 'Con',
-  penalty: 'Pen',
-  dropGoal: 'Drop',
-};
+import { LINE_HEADS, scorerLines, type ScorerLine } from '@/lib/report/scorers';
 
 /** Each entry is its own text, so that a line breaks between players and not inside one. */
 function Entries({ line, team }: { line: ScorerLine; team: Team }): ReactNode {
@@ -34,7 +26,7 @@ function Entries({ line, team }: { line: ScorerLine; team: Team }): ReactNode {
 
 function Line({ match, line }: { match: Match; line: ScorerLine }): ReactNode {
   const { plural, glyph } = EVENT_KINDS[line.type];
-  const head = HEADS[line.type];
+  const head = LINE_HEADS[line.type];
   const spoken = TEAMS.map((team) => `${teamName(match, team)}: ${line[team].join(', ') || 'none'}`);
   return (
     <Row

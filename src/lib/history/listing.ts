@@ -9,7 +9,7 @@ export type Listed =
   /** `first` and `last` are within its month. */
   | { kind: 'result'; key: string; row: MatchRow; first: boolean; last: boolean };
 
-const monthOf = memoByRef((row: MatchRow) => dayjs(row.createdAt).format('YYYY-MM'));
+export const monthOf = memoByRef((row: MatchRow) => dayjs(row.createdAt).format('YYYY-MM'));
 
 /** Home's list, from rows that are newest first: the matches in progress, then the results by month. */
 export function listingOf(rows: readonly MatchRow[], today: number): Listed[] {

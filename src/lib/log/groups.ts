@@ -10,7 +10,6 @@ import {
   type MatchEvent,
   SUB_REASONS,
 } from '../match/types';
-import { eventLabel } from '../match/wording';
 import { hasGoalKicks } from '../players/figures';
 
 export const ENTRY_GROUPS = [
@@ -38,10 +37,6 @@ function isPlayed({ format, rules }: Match, type: EventType): boolean {
 
 /** What happened, apart from when and to whom. */
 export type Action = Pick<MatchEvent, 'type' | 'reason' | 'longRange'>;
-
-export function actionLabel({ type, reason, longRange }: Action): string {
-  return eventLabel({ type, reason, longRange } as MatchEvent);
-}
 
 function variantsOf({ rules }: Match, type: EventType): Action[] {
   // Every field is given, so that one action laid over another leaves nothing of it.

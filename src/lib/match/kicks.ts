@@ -1,5 +1,6 @@
 import type { Rules } from '@/constants/formats';
 
+import { memoByRef } from '../memo';
 import { EVENT_KINDS, isScore } from './event-types';
 import type { EventType, MatchDoc, MatchEvent, Team } from './types';
 
@@ -17,14 +18,21 @@ export function lastKicker(doc: MatchDoc, team: Team): number | undefined {
   )?.playerNumber;
 }
 
+const kicksByTry = memoByRef(({ match, events }: MatchDoc) => {
+  const kicks = new Map<string, MatchEvent>();
+  let last: MatchEvent | undefined;
+  for (const event of events) {
+    const isKick = event.type === 'conversion' || event.type === 'kickMissed';
+    const follows = last?.team === event.team && last?.period === event.period;
+    if (last && isKick && follows && earnsConversion(match.rules, last.type)) kicks.set(last.id, event);
+    if (isKick || isScore(event.type)) last = event;
+  }
+  return kicks;
+});
+
 /** The conversion or the miss that followed a try: its team's next kick, before anyone scores again. */
 export function kickAfter(doc: MatchDoc, scored: MatchEvent): MatchEvent | undefined {
-  if (!earnsConversion(doc.match.rules, scored.type)) return undefined;
-  const next = doc.events
-    .slice(doc.events.findIndex((event) => event.id === scored.id) + 1)
-    .find((event) => isScore(event.type) || event.type === 'kickMissed');
-  const isKick = next?.type === 'conversion' || next?.type === 'kickMissed';
-  return isKick && next.team === scored.team && next.period === scored.period ? next : undefined;
+  return kicksByTry(doc).get(scored.id);
 }
 
 /** A team has scored a try, and nothing but cards and substitutions has happened since. */

@@ -83,6 +83,8 @@ export interface Match extends MatchSetup {
   /** Only ever grows, so a seq is never reused. */
   nextSeq: number;
   lastSharedAt?: string;
+  /** What the last share held, and the one before it. */
+  shareMarks?: ShareMark[];
   createdAt: string;
   updatedAt: string;
 }
@@ -123,6 +125,19 @@ export interface MatchEvent extends Moment {
   /** On the end of a period, so that Resume can put the clock back as it was. */
   clockWasRunning?: boolean;
   createdAt: string;
+}
+
+/** A score or a card as it was shared, kept so that a later change can be sent as a correction. */
+export type SharedEvent = Pick<
+  MatchEvent,
+  'seq' | 'type' | 'team' | 'period' | 'clockMs' | 'playerNumber' | 'longRange' | 'points'
+>;
+
+export interface ShareMark {
+  at: string;
+  /** Events from this seq on came after the preview. */
+  nextSeq: number;
+  events: SharedEvent[];
 }
 
 export interface Timer {

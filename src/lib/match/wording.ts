@@ -4,7 +4,7 @@ import { EVENT_KINDS } from './event-types';
 import type { PlayerState } from './field';
 import { isExtraTime, minuteText, PERIOD_LABELS, PERIOD_NAMES } from './periods';
 import { playerName } from './sheets';
-import type { Match, MatchDoc, MatchEvent, Score, SubReason, Team, TimerKind } from './types';
+import type { Match, MatchDoc, MatchEvent, Moment, Score, SubReason, Team, TimerKind } from './types';
 
 export const STATE_LABELS: Record<PlayerState, string> = {
   bench: 'On the bench',
@@ -68,7 +68,12 @@ export function playerText(
   return `${number} ${length === 'short' ? surnameOf(name) : name}`;
 }
 
-export function eventLabel({ type, period, reason, longRange }: MatchEvent): string {
+export function eventLabel({
+  type,
+  period = 'h1',
+  reason,
+  longRange,
+}: Pick<MatchEvent, 'type' | 'reason' | 'longRange'> & Partial<Moment>): string {
   if (type === 'sub') return SUB_LABELS[reason ?? 'tactical'];
   if (longRange) return 'Long-range drop goal';
   if (type === 'periodStart' && period !== 'h1')

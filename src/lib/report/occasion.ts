@@ -17,6 +17,11 @@ export function shortDate(instant: string): string {
   return dayjs(instant).format('ddd D MMM');
 }
 
+/** "2027-01-09", which sorts in a folder and is a date in any spreadsheet. */
+export function sortableDate(instant: string): string {
+  return dayjs(instant).format('YYYY-MM-DD');
+}
+
 /** "Today", or as much of the date as sets it apart from today. */
 export function nearDate(instant: string, today: number): string {
   if (dayjs(instant).isSame(today, 'day')) return 'Today';
@@ -26,6 +31,11 @@ export function nearDate(instant: string, today: number): string {
 /** "Sat 9 Jan · 15s · The Rec". */
 export function occasionText({ format, venue }: Pick<Match, 'format' | 'venue'>, date: string): string {
   return [date, FORMATS[format].label, venue].filter(Boolean).join(' · ');
+}
+
+/** "Harbour RFC 24–20 Old Millians". */
+export function resultText(match: Pick<Match, 'homeName' | 'awayName'>, score: Score): string {
+  return `${match.homeName} ${scoreText(score)} ${match.awayName}`;
 }
 
 /** "Harbour RFC 24, Old Millians 20. Full time", for a screen reader. */

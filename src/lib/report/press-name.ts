@@ -1,7 +1,7 @@
 import { playerName, sheetsOf } from '../match/sheets';
 import type { MatchDoc, Team } from '../match/types';
 import { surnameOf } from '../match/wording';
-import { sameName } from '../setup/inputs';
+import { sameName } from '../names';
 
 function withInitial(name: string): string {
   const surname = surnameOf(name);

@@ -14,6 +14,14 @@ export interface ScorerLine extends PerTeam<string[]> {
   type: ListedType;
 }
 
+/** What stands between the two teams' entries. Cards have their picture instead. */
+export const LINE_HEADS: Partial<Record<ListedType, string>> = {
+  try: 'Tries',
+  conversion: 'Con',
+  penalty: 'Pen',
+  dropGoal: 'Drop',
+};
+
 /** Whom an entry is for: a number, the referee's award, or nobody yet. */
 type Credit = number | 'penaltyTry' | undefined;
 
@@ -28,7 +36,9 @@ function entriesOf(doc: MatchDoc, team: Team, type: ListedType, events: MatchEve
   const credited = new Map<Credit, MatchEvent[]>();
   for (const event of events) {
     const credit = event.type === 'penaltyTry' ? event.type : event.playerNumber;
-    if (event.team === team) credited.set(credit, [...(credited.get(credit) ?? []), event]);
+    if (event.team !== team) continue;
+    if (!credited.has(credit)) credited.set(credit, []);
+    credited.get(credit)?.push(event);
   }
   return [...credited].map(([credit, own]) => {
     const detail =
@@ -44,9 +54,16 @@ function entriesOf(doc: MatchDoc, team: Team, type: ListedType, events: MatchEve
 }
 
 /** Scorers and cards as a newspaper lists them, in order of first mention. Empty lines are left out. */
-export function scorerLines(doc: MatchDoc): ScorerLine[] {
+export function scorerLines(doc: MatchDoc, only?: ReadonlySet<MatchEvent>): ScorerLine[] {
   return LISTED_TYPES.flatMap((type) => {
-    const events = eventsOf(doc, type);
+    const events = eventsOf(doc, type).filter((event) => !only || only.has(event));
     return events.length > 0 ? { type, ...perTeam((team) => entriesOf(doc, team, type, events)) } : [];
   });
+}
+
+/** One team's lines as text: "Tries: O’Shea 6′, Wu 58′". */
+export function scorerTexts(lines: readonly ScorerLine[], team: Team): string[] {
+  return lines
+    .filter((line) => line[team].length > 0)
+    .map((line) => `${EVENT_KINDS[line.type].plural}: ${line[team].join(', ')}`);
 }
