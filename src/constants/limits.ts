@@ -6,3 +6,5 @@ export const MAX_VENUE = 60;
 export const MAX_RULE_SET_NAME = 30;
 export const MAX_DURATION_MIN = 120;
 export const MAX_ET_HALF_MIN = 20;
+export const MAX_LIST_BYTES = 100 * 1024;
+export const MAX_PHOTO_MEGAPIXELS = 60;
