@@ -70,3 +70,26 @@ export const FULL_STEPS = [
   at(92, 'away', 'conversion', 10),
   [92.2 * MINUTE, endPeriod],
 ];
+
+export const LONG_NAMES = {
+  homeName: 'Wolverhampton Wanderers Womens',
+  awayName: 'Llanfairpwllgwyngyll Athletics',
+  venue: 'The Memorial Recreation Ground',
+  homeKit: 'black',
+  awayKit: 'white',
+};
+
+/** 145–17, with a dozen scorers. */
+export const ROUT_STEPS = [
+  [0, startPeriod],
+  [40 * MINUTE, endPeriod],
+  [40 * MINUTE, startPeriod],
+  [81 * MINUTE, endPeriod],
+  ...Array.from({ length: 21 }, (_, index) => [
+    at(1 + index * 3.8, 'home', 'try', 4 + (index % 12)),
+    at(1.5 + index * 3.8, 'home', index ? 'conversion' : 'kickMissed', 10),
+  ]).flat(),
+  ...[18, 64].flatMap((minute) => [at(minute, 'away', 'try', 11), at(minute, 'away', 'conversion', 10)]),
+  at(30, 'away', 'penalty', 10),
+  at(52, 'away', 'red', 4),
+].sort((a, b) => a[0] - b[0]);

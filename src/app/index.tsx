@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { MatchList } from '@/components/home/match-list';
 import { UnreadableNote } from '@/components/home/unreadable-note';
 import { Screen } from '@/components/shell/screen';
-import { Button } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Wordmark } from '@/components/ui/mark';
 import { useMatches } from '@/store/matches';
@@ -31,6 +31,24 @@ export default function Home(): ReactNode {
         <View accessible role="heading" aria-level={1} aria-label="Ruckside">
           <Wordmark />
         </View>
+      }
+      left={
+        <Button
+          testID="open-season"
+          preset="plain"
+          icon="podium-outline"
+          label="Season"
+          onPress={() => router.navigate('/season')}
+        />
+      }
+      right={
+        <IconButton
+          testID="open-settings"
+          icon="settings-outline"
+          label="Settings"
+          size={24}
+          onPress={() => router.navigate('/settings')}
+        />
       }
       footer={
         <Button

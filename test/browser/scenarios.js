@@ -9,6 +9,8 @@ export function scenarioUi(app, page) {
         await expect(page.getByTestId(testID)).toHaveText([value].flat());
     },
     shows: (text) => expect(page.getByText(text).first()).toBeVisible(),
+    hasColor: (testID, hex) =>
+      expect(app.id(testID)).toHaveCSS('color', `rgb(${[...Buffer.from(hex.slice(1), 'hex')].join(', ')})`),
     isDisabled: (testID) => expect(app.id(testID)).toBeDisabled(),
   };
 }

@@ -14,6 +14,7 @@ const ui = {
     }
   },
   shows: (text) => expect(screen.queryAllByText(text)).not.toEqual([]),
+  hasColor: (testID, color) => expect(screen.getByTestId(testID)).toHaveStyle({ color }),
   isDisabled: (testID) => expect(screen.getByTestId(testID)).toBeDisabled(),
 };
 

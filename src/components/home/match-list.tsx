@@ -2,14 +2,17 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from '@/components/ui/button';
 import { Heading } from '@/components/ui/card';
 import { Dialog } from '@/components/ui/dialog';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Field } from '@/components/ui/field';
 import { SPACE } from '@/constants/tokens';
 import { useToday } from '@/hooks/use-today';
 import { listingOf, type Listed } from '@/lib/history/listing';
 import type { MatchRow } from '@/lib/history/row';
-import { scoreText } from '@/lib/match/wording';
-import { fullDate } from '@/lib/report/occasion';
+import { searchRows } from '@/lib/history/search';
+import { fullDate, resultText } from '@/lib/report/occasion';
 import { deleteMatch } from '@/store/matches';
 
 import { OpenMatch } from './open-match';
@@ -20,7 +23,6 @@ import { SwipeArea } from './swipe';
 const NO_ANCHOR = { disabled: true };
 
 function Item({ item, onDelete }: { item: Listed; onDelete: (row: MatchRow) => void }): ReactNode {
-  if (item.kind === 'open') return <OpenMatch row={item.row} onDelete={onDelete} />;
   if (item.kind === 'result')
     return <ResultRow row={item.row} first={item.first} last={item.last} onDelete={onDelete} />;
   return (
@@ -33,10 +35,54 @@ function Item({ item, onDelete }: { item: Listed; onDelete: (row: MatchRow) => v
 export function MatchList({ rows }: { rows: readonly MatchRow[] }): ReactNode {
   const today = useToday();
   const [doomed, setDoomed] = useState<MatchRow>();
+  const [query, setQuery] = useState('');
+  const results = rows.filter((row) => row.status === 'finished');
+  const clear = (
+    <IconButton
+      label="Clear the search"
+      icon="close-circle"
+      tone="soft"
+      onPress={() => setQuery('')}
+      style={styles.clear}
+    />
+  );
   return (
     <SwipeArea>
       <FlashList
-        data={listingOf(rows, today)}
+        data={listingOf(searchRows(results, query), today)}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          <>
+            {rows
+              .filter((row) => row.status !== 'finished')
+              .map((row) => (
+                <OpenMatch key={row.id} row={row} onDelete={setDoomed} />
+              ))}
+            {results.length > 0 && (
+              <Field
+                raised
+                testID="search"
+                icon="search-outline"
+                label="Search teams or venues"
+                placeholder="Search teams or venues"
+                enterKeyHint="search"
+                value={query}
+                onChangeText={setQuery}
+                suffix={query ? clear : undefined}
+                style={styles.search}
+              />
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          results.length > 0 ? (
+            <EmptyState
+              icon="search-outline"
+              title="No match found"
+              message="Try part of a team’s name, a venue or a format."
+            />
+          ) : null
+        }
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.kind}
         maintainVisibleContentPosition={NO_ANCHOR}
@@ -47,7 +93,7 @@ export function MatchList({ rows }: { rows: readonly MatchRow[] }): ReactNode {
         <Dialog
           danger
           title="Delete this match?"
-          message={`${doomed.homeName} ${scoreText(doomed.score)} ${doomed.awayName}, ${fullDate(doomed.createdAt)}. Its log and team sheets go with it, for good.`}
+          message={`${resultText(doomed, doomed.score)}, ${fullDate(doomed.createdAt)}. Its log and team sheets go with it, for good.`}
           confirmLabel="Delete"
           onCancel={() => setDoomed(undefined)}
           onConfirm={() => {
@@ -62,5 +108,7 @@ export function MatchList({ rows }: { rows: readonly MatchRow[] }): ReactNode {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
+  search: { marginTop: SPACE.md },
+  clear: { marginRight: -SPACE.md },
   month: { paddingTop: SPACE.lg, paddingBottom: SPACE.sm, paddingHorizontal: 2 },
 });

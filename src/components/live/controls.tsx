@@ -95,6 +95,12 @@ function Bar(props: BarProps): ReactNode {
       />
       <Button {...mainButton(props)} style={[styles.main, compact && styles.short]} />
       <Control
+        testID="open-share"
+        icon="share-outline"
+        label="Share"
+        onPress={() => router.navigate(`/match/${id}/share`)}
+      />
+      <Control
         testID="end-period"
         icon="flag-outline"
         label={status === 'fullTime' ? 'Finish' : 'End period'}
@@ -141,7 +147,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
-  control: { flexGrow: 1, minWidth: 50, height: TARGET, gap: 2 },
-  main: { flexGrow: 1, width: 116, minHeight: 50, gap: SPACE.xs, paddingHorizontal: SPACE.sm },
+  control: { flexGrow: 1, minWidth: 48, height: TARGET, gap: 2 },
+  main: { flexGrow: 1, width: 108, minHeight: 50, gap: SPACE.xs, paddingHorizontal: SPACE.sm },
   short: { minHeight: TARGET },
 }));

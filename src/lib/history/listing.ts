@@ -4,19 +4,15 @@ import { memoByRef } from '../memo';
 import type { MatchRow } from './row';
 
 export type Listed =
-  | { kind: 'open'; key: string; row: MatchRow }
   | { kind: 'month'; key: string; title: string }
   /** `first` and `last` are within its month. */
   | { kind: 'result'; key: string; row: MatchRow; first: boolean; last: boolean };
 
 export const monthOf = memoByRef((row: MatchRow) => dayjs(row.createdAt).format('YYYY-MM'));
 
-/** Home's list, from rows that are newest first: the matches in progress, then the results by month. */
-export function listingOf(rows: readonly MatchRow[], today: number): Listed[] {
-  const listing = rows
-    .filter((row) => row.status !== 'finished')
-    .map((row): Listed => ({ kind: 'open', key: row.id, row }));
-  const results = rows.filter((row) => row.status === 'finished');
+/** Results under their months, from rows that are newest first. */
+export function listingOf(results: readonly MatchRow[], today: number): Listed[] {
+  const listing: Listed[] = [];
   const months = results.map(monthOf);
   results.forEach((row, index) => {
     const month = monthOf(row);

@@ -4,7 +4,7 @@ import { memoByRef } from '../memo';
 import type { MatchRow } from './row';
 
 /** Case, accents and apostrophes are what people leave out when they search. */
-function folded(text: string): string {
+export function folded(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’.]/g, '')

@@ -28,6 +28,17 @@ export function nearDate(instant: string, today: number): string {
   return dayjs(instant).isSame(today, 'year') ? shortDate(instant) : fullDate(instant);
 }
 
+/** "15:31", with its date if that was not today. */
+export function nearTime(instant: string, today: number): string {
+  const time = dayjs(instant).format('HH:mm');
+  return dayjs(instant).isSame(today, 'day') ? time : `${nearDate(instant, today)}, ${time}`;
+}
+
+/** "Jan 2027", from "2027-01". */
+export function monthText(month: string): string {
+  return dayjs(month).format('MMM YYYY');
+}
+
 /** "Sat 9 Jan · 15s · The Rec". */
 export function occasionText({ format, venue }: Pick<Match, 'format' | 'venue'>, date: string): string {
   return [date, FORMATS[format].label, venue].filter(Boolean).join(' · ');

@@ -1,9 +1,11 @@
+import type { KitId } from '@/constants/tokens';
+
 import { monthOf } from '../history/listing';
 import type { MatchRow } from '../history/row';
 import { leaderOf } from '../match/score';
 import { otherTeam } from '../match/sheets';
 import { TEAMS, type Team } from '../match/types';
-import { teamName } from '../match/wording';
+import { teamKit, teamName } from '../match/wording';
 import { nameKey } from '../names';
 
 /** A match from one team's point of view. */
@@ -16,6 +18,7 @@ export interface Club {
   key: string;
   /** As it was last spelled. */
   name: string;
+  kit: KitId;
   /** Newest first. */
   fixtures: Fixture[];
 }
@@ -28,7 +31,7 @@ export function clubsIn(rows: readonly MatchRow[]): Club[] {
     for (const side of TEAMS) {
       const name = teamName(row, side);
       const key = nameKey(name);
-      if (!clubs.has(key)) clubs.set(key, { key, name, fixtures: [] });
+      if (!clubs.has(key)) clubs.set(key, { key, name, kit: teamKit(row, side), fixtures: [] });
       clubs.get(key)?.fixtures.push({ row, side });
     }
   }
@@ -39,6 +42,8 @@ export function clubsIn(rows: readonly MatchRow[]): Club[] {
 export interface Span {
   from: string;
   to: string;
+  /** Absent where the scorer chose the months. */
+  label?: string;
 }
 
 export function fixturesIn(fixtures: readonly Fixture[], { from, to }: Span): Fixture[] {
@@ -51,7 +56,7 @@ export function monthsOf({ fixtures }: Club): string[] {
 }
 
 /** A club's latest season as the north counts it, from July, and as the south does; then all its matches. */
-export function usualSpans(club: Club): (Span & { label: string })[] {
+export function usualSpans(club: Club): Required<Span>[] {
   const months = monthsOf(club);
   const last = months.at(-1) ?? '';
   const year = Number(last.slice(0, 4));

@@ -1,4 +1,4 @@
-import { isPeriodEnd, isScore } from '../match/event-types';
+import { isPeriodEnd } from '../match/event-types';
 import { scoreOf, type ScoredEvent } from '../match/score';
 import { TEAMS, type EventType, type MatchDoc } from '../match/types';
 import { eventLabel, scoreText, teamName } from '../match/wording';
@@ -29,7 +29,7 @@ interface Layout {
 
 function itemLine(doc: MatchDoc, { event, score }: ScoredEvent): string {
   const line = eventLine(doc, event, LOUD_LABELS[event.type] ?? eventLabel(event));
-  return isScore(event.type) || isPeriodEnd(event) ? `${line} ${scoreText(score)}` : line;
+  return isPeriodEnd(event) ? `${line} ${scoreText(score)}` : line;
 }
 
 function asText({ doc, scope, stage, events, items }: Bulletin): Layout {

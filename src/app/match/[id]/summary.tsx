@@ -4,12 +4,14 @@ import { StyleSheet } from 'react-native';
 
 import { MatchRoute } from '@/components/shell/match-route';
 import { Screen } from '@/components/shell/screen';
+import { ChangesCard } from '@/components/summary/changes-card';
+import { ChartCard } from '@/components/summary/chart-card';
+import { MoreCard } from '@/components/summary/more-card';
 import { PeriodsCard } from '@/components/summary/periods-card';
 import { ResultHeader } from '@/components/summary/result-header';
 import { ScorersCard } from '@/components/summary/scorers-card';
+import { StatsCard } from '@/components/summary/stats-card';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { LinkRow } from '@/components/ui/list-row';
 import { SPACE } from '@/constants/tokens';
 import { matchHref } from '@/hooks/navigation';
 import { reopenMatch } from '@/lib/match/period-commands';
@@ -31,7 +33,7 @@ function Summary({ doc }: { doc: MatchDoc }): ReactNode {
       footer={
         <>
           <Button
-            grow
+            style={styles.third}
             testID="open-log"
             preset="quiet"
             icon="list-outline"
@@ -39,27 +41,29 @@ function Summary({ doc }: { doc: MatchDoc }): ReactNode {
             onPress={() => router.navigate(`/match/${id}/log`)}
           />
           <Button
-            grow
+            style={styles.third}
             testID="open-players"
             preset="quiet"
             icon="people-outline"
             label="Players"
             onPress={() => router.navigate(`/match/${id}/players`)}
           />
+          <Button
+            style={styles.third}
+            testID="open-share"
+            icon="share-outline"
+            label="Share"
+            onPress={() => router.navigate(`/match/${id}/share`)}
+          />
         </>
       }
     >
       <ScorersCard doc={doc} />
+      <ChartCard doc={doc} />
+      <StatsCard doc={doc} />
       <PeriodsCard doc={doc} />
-      <Card style={styles.links}>
-        <LinkRow
-          testID="open-details"
-          icon="create-outline"
-          label="Match details"
-          value="Names, kits, venue"
-          onPress={() => router.navigate(`/match/${id}/details`)}
-        />
-      </Card>
+      <ChangesCard doc={doc} />
+      <MoreCard doc={doc} />
     </Screen>
   );
 }
@@ -68,4 +72,6 @@ export default function MatchSummary(): ReactNode {
   return <MatchRoute screen={Summary} />;
 }
 
-const styles = StyleSheet.create({ links: { paddingVertical: SPACE.xs } });
+const styles = StyleSheet.create({
+  third: { flexGrow: 1, flexShrink: 1, gap: 6, paddingHorizontal: SPACE.sm },
+});

@@ -1,0 +1,64 @@
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ScoreChart } from '@/components/match/score-chart';
+import { POSTER } from '@/constants/tokens';
+import type { Bulletin } from '@/lib/share/bulletin';
+import type { cardContent } from '@/lib/share/card-content';
+
+import { CardRow, CardText } from './card-lines';
+import { px } from './card-size';
+
+const CHART_COLORS = { home: POSTER.text, away: POSTER.accent, rule: POSTER.soft, label: POSTER.soft };
+
+interface Fit {
+  size: number;
+  chart: boolean;
+}
+
+/** The type shrinks a little, then the chart gives up its room, then the type shrinks as far as it must. */
+function tighter({ size, chart }: Fit): Fit {
+  return chart && size < 28 ? { size: 36, chart: false } : { size: size * 0.92, chart };
+}
+
+type Measured = View & { offsetHeight?: number };
+
+/** The scorers and the chart, fitted to the room under the score before they are first painted. */
+export function CardBody({
+  bulletin: { doc, now },
+  lines,
+  notes,
+}: { bulletin: Bulletin } & ReturnType<typeof cardContent>): ReactNode {
+  const [fit, setFit] = useState<Fit>({ size: 36, chart: doc.events.some((event) => event.points > 0) });
+  const room = useRef<Measured>(null);
+  const content = useRef<Measured>(null);
+  useLayoutEffect(() => {
+    const spills = (content.current?.offsetHeight ?? 0) > (room.current?.offsetHeight ?? 0);
+    if (spills && fit.size > 10) setFit(tighter(fit));
+  }, [fit]);
+  const size = px(fit.size);
+  return (
+    <>
+      <View ref={room} collapsable={false} style={styles.room}>
+        <View ref={content} collapsable={false} style={[styles.content, { gap: size * 0.5 }]}>
+          {lines.map((line, index) => (
+            <CardRow key={index} line={line} size={size} />
+          ))}
+          {notes.map((note, index) => (
+            <CardText key={index} size={size * 0.9} color={POSTER.soft} align="center">
+              {note}
+            </CardText>
+          ))}
+        </View>
+      </View>
+      {fit.chart && (
+        <ScoreChart doc={doc} now={now} width={px(960)} height={px(270)} unit={px(2)} colors={CHART_COLORS} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
+  content: { position: 'absolute', left: 0, right: 0 },
+});
