@@ -7,7 +7,7 @@ import { MINUTE } from '@/lib/time';
 
 import { playMatch } from '../fixtures/match';
 
-const sheet = (...names) => names.map((name) => ({ number: index + 1, name }));
+const sheet = (...names) => names.map((name, index) => ({ number: index + 1, name }));
 
 test('scorers read as in a newspaper', () => {
   const game = playMatch({ sheets: { home: sheet('Sam Jones', 'Al Wu'), away: sheet('Rhys Ellis') } });
@@ -72,7 +72,7 @@ describe('on 9 January 2027', () => {
   });
 
   test('results are grouped by month', () => {
-    const rows = ['2027-01-08', '2027-01-02', '2026-01-10'].map((id, index) => ({
+    const rows = ['2027-01-08', '2027-01-02', '2026-01-10'].map((id) => ({
       id,
       createdAt: noon(id),
     }));

@@ -13,11 +13,12 @@ export interface Figure {
 }
 
 export function FigureCards({ figures }: { figures: readonly Figure[] }): ReactNode {
+  const crowded = figures.length > 4 && figures.some(({ value }) => String(value).length > 3);
   return (
     <Row gap={6}>
       {figures.map(({ label, value, testID }) => (
         <Card accessible key={testID} style={[layout.grow, layout.centre, styles.card]}>
-          <Txt testID={testID} style={styles.value}>
+          <Txt testID={testID} lines={1} style={displayStyle(crowded ? 19 : 26)}>
             {value}
           </Txt>
           <Txt variant="caption" tone="soft" lines={1}>
@@ -31,5 +32,4 @@ export function FigureCards({ figures }: { figures: readonly Figure[] }): ReactN
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: SPACE.sm, paddingHorizontal: 2 },
-  value: displayStyle(26),
 });
