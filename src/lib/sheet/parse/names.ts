@@ -1,0 +1,80 @@
+import { CAPTAINCY, FIRST_POSITION, LAST_POSITION, PARTICLE, POSITION } from './words';
+
+/** Enough to tell that a name is too long, and a bound on the work spent on it. */
+export const MOST_WORDS_LENGTH = 160;
+
+export const isCapitals = (text: string): boolean =>
+  text === text.toUpperCase() && text !== text.toLowerCase();
+
+export function isMostly<T>(items: readonly T[], test: (item: T) => boolean): boolean {
+  return items.filter(test).length > items.length / 2;
+}
+
+function capitalised(word: string): string {
+  return word
+    .toLowerCase()
+    .replace(
+      /(^[od]['’]|^mc|^|-mc|[-.])(\p{L})/gu,
+      (_, lead: string, letter: string) => lead + letter.toUpperCase(),
+    );
+}
+
+/** Words in one case throughout get a name's usual capitals. Any other spelling is the writer's choice. */
+function inNameCase(name: string): string {
+  const words = name.split(' ');
+  const careless = name === name.toLowerCase();
+  return words
+    .map((word, index) => {
+      const last = index === words.length - 1;
+      if (/^Ma?c\p{Lu}{2,}$/u.test(word)) return word.replace(/\p{Lu}{2,}/u, capitalised);
+      if (!careless && !isCapitals(word)) return word;
+      if (index > 0 && !last && PARTICLE.test(word)) return word.toLowerCase();
+      const initials =
+        /^(?!ng|st|jn?r|sn?r)(?:[b-df-hj-np-tv-xz]{2,3}|[a-z]j)$/i.test(word) ||
+        (index === 0 && word.length === 2 && !careless && !isCapitals(name));
+      return initials ? word.toUpperCase() : capitalised(word);
+    })
+    .join(' ');
+}
+
+/** The stretches of words between dashes, colons and the like, without notes in brackets or reference numbers. */
+function partsOf(words: string): string[] {
+  return words
+    .slice(0, MOST_WORDS_LENGTH)
+    .replace(/[([{][^)\]}]*[)\]}]?/g, ' ')
+    .replace(/\b(?:number|no\.?) ?8\b/gi, 'Eight')
+    .replace(/\b2nd\b/gi, 'Second')
+    .split(/ - | -|- |[–—:;|/•·]|\S*[\d@]\S*/)
+    .map((part) => part.replace(/\s+/g, ' ').replace(/^[^\p{L}'‘’\uFFFD]+|[^\p{L}\p{M}'’"]+$/gu, ''))
+    .filter((part) => /\p{L}/u.test(part));
+}
+
+/** "JONES, Sam" and "van der Berg, Pieter" are turned round. In "Sam Jones, Leeds" the rest is a note. */
+function givenNameFirst(name: string): string {
+  const [first = '', second] = name.split(/ ?, ?/).filter((part) => !CAPTAINCY.test(part));
+  if (!second || POSITION.test(second)) return first;
+  const [opening = '', ...more] = first.split(' ');
+  const isSurname =
+    more.length === 0 ||
+    PARTICLE.test(opening) ||
+    /^st\.?$/i.test(opening) ||
+    (isCapitals(first) && !isCapitals(second));
+  return isSurname ? `${second} ${first}` : first;
+}
+
+/**
+ * The name in each entry's words. They are taken together because Lock and Hooker are surnames too: a word is
+ * a position only if most of the list has one in the same place.
+ */
+export function namesIn(entries: readonly string[]): string[] {
+  let names = entries.map((words) => {
+    const parts = partsOf(words);
+    const name = parts.find((part) => !POSITION.test(part) && !CAPTAINCY.test(part)) ?? parts[0] ?? '';
+    return name.replace(/ (?:vice[ -])?capt(?:ain)?$/i, '');
+  });
+  for (const position of [LAST_POSITION, FIRST_POSITION]) {
+    const hasOne = (name: string): boolean => position.test(name) && name.replace(position, '').includes(' ');
+    if (isMostly(names, hasOne)) names = names.map((name) => name.replace(position, ''));
+  }
+  return names.map((name) => inNameCase(givenNameFirst(name)));
+}

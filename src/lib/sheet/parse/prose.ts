@@ -1,0 +1,67 @@
+import type { Entry, Grid } from './grid';
+import { MOST_WORDS_LENGTH } from './names';
+import { AFTER_OTHER_NUMBER, BEFORE_OTHER_NUMBER, FIXTURE, OFFICIAL } from './words';
+
+type Found = Pick<Entry, 'number' | 'words' | 'label'>;
+
+/** A number that a name follows: "10 ", "10. ", "(10) ", "No. 10 – ", "10Sam". Not "10th", "10am" or "12:45". */
+const LEADING_NUMBER =
+  /(^|[^\p{L}\d:/.(#£$€+]|\p{L}[:.])((?:[Nn][OoRr°]\.? ?|Number |#|\()?)(\d{1,3})(?:[ .):,;=\]–—-]{1,4}(?=['‘’"]?\p{L})|(?=\p{Lu}\p{Ll}|[A-Z]J |(?!ST |ND |RD |TH |XV|[AP]M)\p{Lu}{2}))/gu;
+const TRAILING_NUMBER = /^(\D{2,80}?)[ :–—-]{1,3}(?:\(|#|no\.? ?)?(\d{1,2})\)?(?: ?\(\D{1,12}\))?\.?$/i;
+/** "(Smith 55)", but not "(10)". */
+const NOTE = /\((?!\d{1,2}\))[^()]{0,80}\)/g;
+
+function isPlayer({ words }: Found): boolean {
+  return !AFTER_OTHER_NUMBER.test(words) && !OFFICIAL.test(words) && !/\S (?:v|vs\.?|versus) \S/.test(words);
+}
+
+function numbersFirst(cell: string): Found[] {
+  const text = cell.replace(NOTE, (note) => (OFFICIAL.test(note) ? note : ' '));
+  // "Number 8" after a name is a position.
+  const starts = [...text.matchAll(LEADING_NUMBER)].filter(
+    (start, at, all) => at === 0 || !(start[3] === '8' && /^n/i.test(start[2]!) && !all[0]![2]),
+  );
+  const from = (at: number): number | undefined => starts[at] && starts[at].index + starts[at][1]!.length;
+  const lead = text.slice(0, from(0)).trim().slice(-MOST_WORDS_LENGTH);
+  const opensList = !/[\p{L}\d]/u.test(lead) || lead.endsWith(':') || starts.length > 3;
+  if (!opensList || BEFORE_OTHER_NUMBER.test(lead) || OFFICIAL.test(lead)) return [];
+  let label = lead.endsWith(':') ? lead.slice(0, -1) : undefined;
+  return starts
+    .map((start, at) => {
+      const rest = text.slice(start.index + start[0].length, from(at + 1)).slice(0, MOST_WORDS_LENGTH);
+      // "1 Gethin Pryce. Replacements: 16 …" runs on into the next list.
+      const [, words = rest, next] = /^(.*\p{L}{2})[.;] ([^.;:]+):/u.exec(rest) ?? [];
+      const found = { number: Number(start[3]), words: words.trim(), label };
+      label = next ?? label;
+      return found;
+    })
+    .filter(isPlayer);
+}
+
+function numbersLast(cell: string): Found[] {
+  return cell.split(/(?<=[\d)])[,;] /).flatMap((part) => {
+    const [, words, digits] = TRAILING_NUMBER.exec(part) ?? [];
+    if (!words || BEFORE_OTHER_NUMBER.test(words) || OFFICIAL.test(words) || FIXTURE.test(words)) return [];
+    const [name = '', label] = words.split(': ').reverse();
+    return { number: Number(digits), words: name, label };
+  });
+}
+
+function entriesOf(grid: Grid, read: (cell: string) => Found[]): Entry[] {
+  return grid.flatMap((cells, row) =>
+    cells.flatMap((cell, column) => {
+      const found = /\d/.test(cell) ? read(cell) : [];
+      // Two to a line with no comma between are two columns whose gap was lost in copying.
+      const sideBySide = found.length === 2 && !/[,;]$/.test(found[0]!.words);
+      return found.map((entry, at) => ({ ...entry, row, column: column + (sideBySide ? at / 2 : 0) }));
+    }),
+  );
+}
+
+/** The entries written as running text: one to a line, or a newspaper's many. */
+export function readProse(grid: Grid, tableEntries: number): Entry[] {
+  const first = entriesOf(grid, numbersFirst);
+  const last = entriesOf(grid, numbersLast);
+  // "Sam Jones 10" has the shape of "Pitch 2", so it counts only as the list's own way of writing.
+  return last.length > Math.max(1, first.length + tableEntries) ? last : first;
+}
