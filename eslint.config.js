@@ -54,6 +54,8 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
+      // Metro builds it as it starts.
+      'import/no-unresolved': ['error', { ignore: ['^reader-engine/'] }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
       'no-restricted-properties': ['error', ...notInHermes],
       'no-restricted-syntax': ['error', rawColours, readsTime],

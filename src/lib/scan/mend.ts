@@ -1,0 +1,31 @@
+/** Shapes that print makes alike, told apart by where they stand in a name or a number. */
+const MENDS: [RegExp, string | ((found: string) => string)][] = [
+  [/Ĳ/g, 'IJ'],
+  [/ĳ/g, 'ij'],
+  [/[‘’]+'?|'[‘’]/g, "'"],
+  // A J that hangs below the line passes for a bracket.
+  [/(?<=^|[\d. ])(?:J[)\]}|j]{1,2}|[)\]}|]J[)\]}]?|JJ[)\]}]|J[)\]}]J|[)\]}]{2})(?= ?\p{Lu})/gu, 'JJ'],
+  [/(?<=(?:^|[\d. ])[A-Z])[Jj]?[)\]}](?= )/g, 'J'],
+  [/(?<=^| )[\]}]J?(?=\p{Ll}{2})/gu, 'J'],
+  // Without serifs, I and l are one stroke. A word that starts with it has a capital, "le" and "la" aside.
+  [/(?<=^|[\d. -])[l|[](?![ea] )(?=\p{Ll}{2})/gu, 'I'],
+  [/(?<=\p{Ll})(?<!Ma?c)[I|]|(?<=[A-Z])[I|](?=\p{Ll})|(?<=\bA)[IL|1](?= \p{Lu}?\p{Ll})/gu, 'l'],
+  [/(?<=\bMc)l/g, 'I'],
+  [/lll/g, 'll'],
+  [/(?<=^\d\d?\.? )[cosuvwxz](?!an |on )(?=\p{Ll}+ \p{Lu})/gu, (letter) => letter.toUpperCase()],
+  // The model has no ñ.
+  [/(?<=[áú])[fî]i?(?=e[sz])/g, 'ñ'],
+  [/0(?='\p{Lu})|(?<=^|\D )0(?=\p{Ll}{2})/gu, 'O'],
+  [/^[lI|]{2}(?=[.,]?(?: \S+ \S|$))/g, '11'],
+  [/^[lI](?=\d?[.,]?(?: |$))|(?<=^\d)[lI|](?=[.,]?(?: |$))/g, '1'],
+  [/(?<=^\d)[Oo](?=[.,]?(?: |$))/g, '0'],
+  [/(?<=^\d\d?)[.,]{1,2}(?= ?\p{L})/gu, '.'],
+];
+
+export function mendReading(text: string): string {
+  return MENDS.reduce(
+    (mended, [shape, meant]) =>
+      mended.replace(shape, (found) => (typeof meant === 'string' ? meant : meant(found))),
+    text,
+  );
+}
