@@ -5,6 +5,8 @@ const shared = {
   moduleNameMapper: {
     '^@/device/storage$': '<rootDir>/test/fakes/storage',
     '^@/device/share$': '<rootDir>/test/fakes/share',
+    '^@/device/reader$': '<rootDir>/test/fakes/reader',
+    '^expo-image-picker$': '<rootDir>/test/fakes/image-picker',
     '^@/(.*)$': '<rootDir>/src/$1',
     // The source, as Metro picks: in the compiled copy, Babel cannot find the gesture's worklets.
     '^react-native-gesture-handler/ReanimatedSwipeable$':

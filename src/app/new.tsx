@@ -44,7 +44,7 @@ export default function NewMatch(): ReactNode {
         <Button grow testID="start-match" label="Start" onPress={() => void form.handleSubmit(start)()} />
       }
     >
-      <TeamsCard form={form} sheets={sheets} onOpenSheets={() => router.navigate('/sheet')} />
+      <TeamsCard fromHistory form={form} sheets={sheets} onOpenSheets={() => router.navigate('/sheet')} />
       <FormatCard form={form} />
       <ClockCard form={form} />
       <VenueEntry form={form} />

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { SheetEditor } from '@/components/sheet/sheet-editor';
@@ -7,6 +8,7 @@ import { draftSheets, draftValues, keepDraftSheets } from '@/store/draft';
 
 /** The sheets of the match being set up. Names reach the draft as they are typed, so a kill loses none. */
 export default function DraftSheets(): ReactNode {
+  const { team } = useLocalSearchParams<{ team?: string }>();
   const [values] = useState(draftValues);
   const [before] = useState(draftSheets);
   const { squadSize, onField } = values.rules;
@@ -20,7 +22,7 @@ export default function DraftSheets(): ReactNode {
         awayName: values.awayName.trim() || 'Away',
       }}
       sheets={fitSheets(before, values.rules)}
-      opensAt={{ team: 'home' }}
+      opensAt={{ team: team === 'away' ? 'away' : 'home' }}
       back="/new"
       onSave={keep}
       onUnsaved={keep}

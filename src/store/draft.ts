@@ -1,8 +1,10 @@
 import * as v from 'valibot';
 
-import { TEAMS, type MatchSetup } from '@/lib/match/types';
+import { blankSheet } from '@/lib/match/sheets';
+import { TEAMS, type MatchSetup, type Team } from '@/lib/match/types';
 import { blankValues, changedValues, type SetupValues } from '@/lib/setup/match-form';
-import { fitSheets, type SizedSheets } from '@/lib/sheet/fit';
+import { fitSheet, fitSheets, type SizedSheets } from '@/lib/sheet/fit';
+import type { Squad } from '@/lib/sheet/squads';
 
 import { addMatch } from './matches';
 import { createRecordStore } from './record-store';
@@ -57,6 +59,14 @@ export function keepDraftValues(values: SetupValues): void {
 
 export function keepDraftSheets(sheets: SizedSheets | undefined): void {
   draft.change((current) => ({ ...current, sheets }));
+}
+
+/** Puts a past match's sheet, or with none a blank one, in place of one team's. */
+export function keepDraftSquad(team: Team, squad: Squad | undefined): void {
+  const { squadSize, onField } = draftValues().rules;
+  const sizes = { squadSize, onField };
+  const rows = squad ? fitSheet(squad.rows, squad, sizes) : blankSheet(squadSize);
+  keepDraftSheets({ ...fitSheets(draftSheets(), sizes), ...sizes, [team]: rows });
 }
 
 export function clearDraft(): void {

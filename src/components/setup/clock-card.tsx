@@ -2,22 +2,12 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Card } from '@/components/ui/card';
-import { Pills, type Choice } from '@/components/ui/pills';
-import type { ClockMode } from '@/lib/match/types';
-import { durationValues, USUAL_DURATIONS } from '@/lib/setup/match-form';
+import { Pills } from '@/components/ui/pills';
+import { DIRECTIONS, DURATIONS } from '@/lib/clock-choices';
+import { durationValues } from '@/lib/setup/match-form';
 
 import { NumberEntry, SwitchEntry } from './form-fields';
 import { fillIn, type SetupForm } from './use-setup-form';
-
-const DURATIONS: Choice<number | 'custom'>[] = [
-  ...USUAL_DURATIONS.map((value) => ({ value, label: `${value} min`, testID: `duration-${value}` })),
-  { value: 'custom', label: 'Custom', testID: 'duration-custom' },
-];
-
-const DIRECTIONS: Choice<ClockMode>[] = [
-  { value: 'up', label: 'Count up', testID: 'clock-up' },
-  { value: 'down', label: 'Count down', testID: 'clock-down' },
-];
 
 export function ClockCard({ form }: { form: SetupForm }): ReactNode {
   const { control } = form;

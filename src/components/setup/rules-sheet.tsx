@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Row } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
 import { FORMATS, type Format, type Rules } from '@/constants/formats';
-import { sameName } from '@/lib/setup/inputs';
+import { sameName } from '@/lib/names';
 import { withUnionValues, type RuleSet } from '@/lib/setup/rule-sets';
 import { rulesFormSchema, rulesValues, type RulesValues } from '@/lib/setup/rules-form';
 import { useRuleSets } from '@/store/rule-sets';

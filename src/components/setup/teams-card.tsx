@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { LinkRow } from '@/components/ui/list-row';
@@ -17,6 +17,7 @@ import { namedCount } from '@/lib/sheet/fit';
 
 import { TextEntry } from './form-fields';
 import { KitSheet } from './kit-sheet';
+import { KnownTeams } from './known-teams';
 import { fillIn, type SetupForm } from './use-setup-form';
 
 const SIDE_LABELS: PerTeam<string> = { home: 'Home', away: 'Away' };
@@ -79,15 +80,20 @@ function TeamEntry({ form, team }: { form: SetupForm; team: Team }): ReactNode {
 interface TeamsCardProps {
   form: SetupForm;
   sheets: PerTeam<readonly SheetRow[]> | undefined;
+  /** Offers the teams of past matches, whose sheets go into the draft. */
+  fromHistory?: boolean;
   onOpenSheets: () => void;
 }
 
-export function TeamsCard({ form, sheets, onOpenSheets }: TeamsCardProps): ReactNode {
+export function TeamsCard({ form, sheets, fromHistory, onOpenSheets }: TeamsCardProps): ReactNode {
   const named = TEAMS.map((team) => namedCount(sheets?.[team] ?? []));
   return (
     <Card title="Teams">
       {TEAMS.map((team) => (
-        <TeamEntry key={team} form={form} team={team} />
+        <View key={team}>
+          <TeamEntry form={form} team={team} />
+          {fromHistory && <KnownTeams form={form} team={team} />}
+        </View>
       ))}
       <LinkRow
         testID="team-sheets"

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { SPACE, type KitId } from '@/constants/tokens';
-import { changeLine, removeLine, type Lines, type SheetLine } from '@/lib/sheet/lines';
+import { changeLine, removeLine, swapPlayers, type Lines, type SheetLine } from '@/lib/sheet/lines';
 
 import { LineRow } from './line-row';
 import { NumberSheet } from './number-sheet';
@@ -55,6 +55,7 @@ export function LineList({ lines, kit, onField, focusNumber, rows, onEdit }: Lin
           lines={lines}
           line={opened}
           onChange={(number) => closeWith((current) => changeLine(current, opened.number, { number }))}
+          onSwap={(other) => closeWith((current) => swapPlayers(current, opened, other))}
           onRemove={() => closeWith((current) => removeLine(current, opened.number, onField))}
           onClose={() => setOpenNumber(undefined)}
         />

@@ -36,7 +36,7 @@ export const LineRow = memo(function LineRow({
     <Row gap={6} style={styles.row}>
       <Tap
         testID={`sheet-number-${number}`}
-        label={`Change or remove number ${number}`}
+        label={`Swap, change or remove number ${number}`}
         onPress={() => onNumber(number)}
         style={styles.target}
       >

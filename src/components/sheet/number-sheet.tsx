@@ -1,20 +1,60 @@
 import { useState, type ReactNode } from 'react';
 
+import { TileGrid } from '@/components/match/player-tile';
 import { Button } from '@/components/ui/button';
+import { Heading } from '@/components/ui/card';
 import { Field } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';
-import { Row } from '@/components/ui/stack';
+import { layout, Row } from '@/components/ui/stack';
+import { Tap } from '@/components/ui/tap';
+import { Txt } from '@/components/ui/txt';
+import { RADIUS } from '@/constants/tokens';
+import { themedStyles } from '@/hooks/use-theme';
+import { surnameOf } from '@/lib/match/wording';
 import { numberError, type Lines, type SheetLine } from '@/lib/sheet/lines';
 
 interface NumberSheetProps {
   lines: Lines;
   line: SheetLine;
   onChange: (number: number) => void;
+  onSwap: (other: SheetLine) => void;
   onRemove: () => void;
   onClose: () => void;
 }
 
-export function NumberSheet({ lines, line, onChange, onRemove, onClose }: NumberSheetProps): ReactNode {
+function SwapTile({ line, own, onPress }: { line: SheetLine; own: boolean; onPress: () => void }): ReactNode {
+  const styles = useStyles();
+  const name = line.name.trim();
+  const tone = own ? 'inverse' : 'ink';
+  return (
+    <Tap
+      testID={`swap-${line.number}`}
+      role="radio"
+      aria-checked={own}
+      label={`${line.number} ${name}`}
+      onPress={onPress}
+      style={[layout.centre, styles.tile, own && styles.own]}
+    >
+      <Txt variant="figure" tone={tone}>
+        {line.number}
+      </Txt>
+      {name ? (
+        <Txt variant="caption" tone={tone} lines={1}>
+          {surnameOf(name)}
+        </Txt>
+      ) : null}
+    </Tap>
+  );
+}
+
+export function NumberSheet({
+  lines,
+  line,
+  onChange,
+  onSwap,
+  onRemove,
+  onClose,
+}: NumberSheetProps): ReactNode {
   const [typed, setTyped] = useState(String(line.number));
   const [refusal, setRefusal] = useState<string>();
   const change = (): void => {
@@ -41,9 +81,15 @@ export function NumberSheet({ lines, line, onChange, onRemove, onClose }: Number
         </Row>
       }
     >
+      <Heading title="Swap numbers with" />
+      <TileGrid label="Swap numbers with">
+        {lines.map((other) => (
+          <SwapTile key={other.number} line={other} own={other === line} onPress={() => onSwap(other)} />
+        ))}
+      </TileGrid>
+      <Heading title="Or take a free number" />
       <Field
         numeric
-        autoFocus
         testID="new-number"
         label="New number"
         prefix="Wears"
@@ -59,3 +105,14 @@ export function NumberSheet({ lines, line, onChange, onRemove, onClose }: Number
     </Sheet>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  tile: {
+    flexGrow: 1,
+    minHeight: 52,
+    paddingHorizontal: 2,
+    borderRadius: RADIUS.tile,
+    backgroundColor: colors.tile,
+  },
+  own: { backgroundColor: colors.slate },
+}));

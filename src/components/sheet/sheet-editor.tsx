@@ -3,6 +3,8 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TeamPills } from '@/components/match/team-pills';
+import { ImportButtons } from '@/components/scan/import-buttons';
+import { ImportSheet } from '@/components/scan/import-sheet';
 import { LeaveGuard } from '@/components/shell/leave-guard';
 import { Screen } from '@/components/shell/screen';
 import { Button } from '@/components/ui/button';
@@ -12,9 +14,10 @@ import { Txt } from '@/components/ui/txt';
 import { SPACE } from '@/constants/tokens';
 import { otherTeam, perTeam } from '@/lib/match/sheets';
 import type { MatchSetup, PerTeam, SheetRow, Team } from '@/lib/match/types';
-import { teamKit } from '@/lib/match/wording';
+import { teamKit, teamName } from '@/lib/match/wording';
 import { namedCount } from '@/lib/sheet/fit';
 import { addLine, linesOf, nameError, nextFreeNumber, rowsOf, type Lines } from '@/lib/sheet/lines';
+import { applyPreview, type PreviewList } from '@/lib/sheet/preview';
 
 import { LineList, type Edit } from './line-list';
 import { useRowFocus } from './use-row-focus';
@@ -27,6 +30,8 @@ export interface Place {
 
 interface SheetEditorProps {
   setup: Pick<MatchSetup, 'homeName' | 'awayName' | 'homeKit' | 'awayKit' | 'rules'>;
+  /** Absent for a match that is being set up. */
+  matchId?: string;
   /** Read once, as the editor opens. */
   sheets: PerTeam<readonly SheetRow[]>;
   opensAt: Place;
@@ -62,6 +67,7 @@ function Counts({ lines, onField }: { lines: Lines; onField: number }): ReactNod
 
 export function SheetEditor({
   setup,
+  matchId,
   sheets,
   opensAt,
   back,
@@ -91,6 +97,12 @@ export function SheetEditor({
     if (free === undefined) return;
     edit((lines) => addLine(lines, free, onField));
     setPlace({ team, number: free });
+  };
+  const names = perTeam((side) => teamName(setup, side));
+  const target = { team, names, matchId, unsaved: changed ? result() : undefined };
+  const fill = (lists: readonly PreviewList[]): void => {
+    setEdited((all) => applyPreview(all, lists, onField));
+    if (!lists.some((list) => list.team === team)) setPlace({ team: otherTeam(team) });
   };
   const save = (): void => {
     const mistake = firstMistake(edited, team);
@@ -125,6 +137,7 @@ export function SheetEditor({
     >
       <Column style={styles.head}>
         <TeamPills match={setup} value={team} onChange={(side) => setPlace({ team: side })} />
+        <ImportButtons target={target} />
         <Counts lines={edited[team]} onField={onField} />
       </Column>
       <LineList
@@ -136,6 +149,7 @@ export function SheetEditor({
         rows={rows}
         onEdit={edit}
       />
+      <ImportSheet target={target} teams={setup} sheets={edited} onApply={fill} />
       <LeaveGuard changed={changed} saved={saved} back={back} onDiscard={() => onUnsaved?.(undefined)} />
     </Screen>
   );

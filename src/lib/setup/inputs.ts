@@ -6,11 +6,6 @@ export function lengthError(text: string, limit: number): string | undefined {
   return length > limit ? `Use ${limit} characters or fewer (now ${length})` : undefined;
 }
 
-export function sameName(a: string, b: string): boolean {
-  const plain = (name: string): string => name.trim().replace(/\s+/g, ' ').normalize().toLowerCase();
-  return plain(a) === plain(b);
-}
-
 /** Typed text, trimmed. Too much is refused rather than cut. */
 export function typedText(limit: number): v.GenericSchema<string, string> {
   return v.pipe(

@@ -4,13 +4,13 @@ import { FORMAT_IDS, FORMATS, type Format, type Rules } from '@/constants/format
 import { MAX_DURATION_MIN, MAX_ET_HALF_MIN, MAX_TEAM_NAME, MAX_VENUE } from '@/constants/limits';
 import { KIT_IDS, type KitId } from '@/constants/tokens';
 
+import { minutesRule, USUAL_DURATIONS } from '../clock-choices';
 import { withMatch } from '../match/document';
 import { otherTeam } from '../match/sheets';
 import { CLOCK_MODES, type Command, type MatchSetup, type Team } from '../match/types';
 import { teamKit } from '../match/wording';
-import { isWholeNumber, sameName, typedNumber, typedText } from './inputs';
-
-export const USUAL_DURATIONS = [80, 70, 60];
+import { sameName } from '../names';
+import { isWholeNumber, typedNumber, typedText } from './inputs';
 
 /** A match's setup as it is typed. */
 export interface SetupValues extends Omit<MatchSetup, 'venue' | 'durationMin' | 'etHalfMin'> {
@@ -22,10 +22,6 @@ export interface SetupValues extends Omit<MatchSetup, 'venue' | 'durationMin' | 
 
 export type ClockDefaults = Pick<MatchSetup, 'clockMode' | 'durationMin' | 'etHalfMin'>;
 type Kits = Pick<MatchSetup, 'homeKit' | 'awayKit'>;
-
-function minutesRule(most: number): string {
-  return `Enter whole minutes from 1 to ${most}`;
-}
 
 function typedName(team: Team): v.GenericSchema<string, string> {
   return v.pipe(typedText(MAX_TEAM_NAME), v.nonEmpty(`The ${team} team’s name is required`));

@@ -1,7 +1,7 @@
 import { FORMATS, SCORE_TYPES, UNION_VALUES, type Format, type Rules } from '@/constants/formats';
 
 import { counted } from '../numbers';
-import { sameName } from './inputs';
+import { sameName } from '../names';
 
 export interface RuleSet {
   name: string;

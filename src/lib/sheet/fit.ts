@@ -8,7 +8,7 @@ export type TeamSizes = Pick<Rules, 'squadSize' | 'onField'>;
 /** Both sheets, with the sizes of the rules that they were written under. */
 export type SizedSheets = PerTeam<SheetRow[]> & TeamSizes;
 
-function fitSheet(rows: readonly SheetRow[], from: TeamSizes, to: TeamSizes): SheetRow[] {
+export function fitSheet(rows: readonly SheetRow[], from: TeamSizes, to: TeamSizes): SheetRow[] {
   const kept = rows
     .map((row): SheetRow => (from.onField === to.onField ? row : { number: row.number, name: row.name }))
     .filter((row) => row.name || row.starter || row.number <= to.squadSize || row.number > from.squadSize);

@@ -38,6 +38,11 @@ export function changeLine(lines: Lines, number: number, changes: Partial<SheetL
   return inOrder(lines.map((line) => (line.number === number ? { ...line, ...changes } : line)));
 }
 
+/** Two players change shirts. Starting goes with the shirt, as when 16 is promoted to 2. */
+export function swapPlayers(lines: Lines, a: SheetLine, b: SheetLine): Lines {
+  return changeLine(changeLine(lines, a.number, { name: b.name }), b.number, { name: a.name });
+}
+
 /** Where the lowest numbers started before a row came or went, they still do. */
 function keepLineUp(before: Lines, after: Lines, onField: number): Lines {
   if (!lowestStart(before, onField)) return after;

@@ -26,6 +26,7 @@ function Sheets({ doc }: { doc: MatchDoc }): ReactNode {
   return (
     <SheetEditor
       setup={match}
+      matchId={match.id}
       sheets={sheetsOf(doc)}
       opensAt={{ team: team === 'away' ? 'away' : 'home', number: parseShirtNumber(number) }}
       back={matchHref(match.id)}

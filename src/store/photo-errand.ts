@@ -1,0 +1,65 @@
+import * as v from 'valibot';
+
+import { pendingPhoto, pickPhoto, type Photo, type PhotoSource } from '@/device/photo';
+import { setSheets } from '@/lib/match/sheets';
+import { TEAMS, type PerTeam, type SheetRow, type Team } from '@/lib/match/types';
+
+import { openMatch, runCommand } from './matches';
+import { createRecordStore } from './record-store';
+import { sheetRowSchema } from './schemas';
+import { queueWrite } from './write-queue';
+
+/** Where the user was when the camera opened. A phone may end the app to make room for it. */
+export interface Errand {
+  team: Team;
+  /** Absent for the match being set up, whose draft is saved as it is typed. */
+  matchId?: string;
+  unsaved?: PerTeam<SheetRow[]>;
+}
+
+const record = createRecordStore<{ errand?: Errand }>({
+  key: 'photo-errand',
+  version: 1,
+  schema: v.object({
+    errand: v.optional(
+      v.object({
+        team: v.picklist(TEAMS),
+        matchId: v.optional(v.string()),
+        unsaved: v.optional(v.object(v.entriesFromList(TEAMS, v.array(sheetRowSchema)))),
+      }),
+    ),
+  }),
+  initial: {},
+});
+
+let recovered: Photo | undefined;
+
+export async function fetchPhoto(source: PhotoSource, errand: Errand): Promise<Photo | undefined> {
+  record.change(() => ({ errand }));
+  // Writes run in order, so this one runs once the errand and the draft are stored.
+  if (source === 'camera')
+    await new Promise<void>((stored) => queueWrite('before-camera', async () => stored()));
+  try {
+    return await pickPhoto(source);
+  } finally {
+    record.change(() => ({}));
+  }
+}
+
+/** At launch: keeps the names that an errand left unsaved, and gives the errand if its photo came through. */
+export async function recoverErrand(): Promise<Errand | undefined> {
+  await record.load();
+  const { errand } = record.useRecord.getState();
+  if (!errand) return undefined;
+  const { matchId, unsaved } = errand;
+  if (matchId && unsaved && (await openMatch(matchId))) runCommand(matchId, setSheets(unsaved));
+  record.change(() => ({}));
+  recovered = await pendingPhoto();
+  return recovered && errand;
+}
+
+export function takeRecoveredPhoto(): Photo | undefined {
+  const photo = recovered;
+  recovered = undefined;
+  return photo;
+}
