@@ -1,4 +1,4 @@
-// Draws the icons and splash images in assets/ from the mark and the tokens.
+// Draws the icons and splash images in assets/ and public/ from the mark and the tokens.
 import { readFile } from 'node:fs/promises';
 
 import { chromium } from '@playwright/test';
@@ -35,14 +35,17 @@ const IMAGES = {
   'splash-light': { art: mark(0.7, PALETTES.light.brand) },
   'splash-dark': { art: mark(0.7, PALETTES.dark.brand) },
   favicon: { art: GROUND + mark(0.68), pixels: 96, radius: '22%' },
+  // An installed web app's icon may be cropped to the circle of its middle four fifths.
+  'icon-192': { art: GROUND + mark(0.54), opaque: true, pixels: 192, folder: 'public' },
+  'icon-512': { art: GROUND + mark(0.54), opaque: true, pixels: 512, folder: 'public' },
 };
 
 const browser = await chromium.launch(browserTests.use.launchOptions);
-for (const [name, { art, opaque, pixels = 1024, radius = 0 }] of Object.entries(IMAGES)) {
+for (const [name, { art, opaque, pixels = 1024, radius = 0, folder = 'assets' }] of Object.entries(IMAGES)) {
   const page = await browser.newPage({ viewport: { width: pixels, height: pixels } });
   await page.setContent(
     `<body style="margin:0"><svg viewBox="0 0 ${SIDE} ${SIDE}" style="display:block;border-radius:${radius}">${art}</svg>`,
   );
-  await page.screenshot({ path: `assets/${name}.png`, omitBackground: !opaque });
+  await page.screenshot({ path: `${folder}/${name}.png`, omitBackground: !opaque });
 }
 await browser.close();
