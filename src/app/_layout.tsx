@@ -4,13 +4,17 @@ import { WorkSans_500Medium } from '@expo-google-fonts/work-sans/500Medium';
 import { WorkSans_600SemiBold } from '@expo-google-fonts/work-sans/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import { Stack, useGlobalSearchParams, type ErrorBoundaryProps } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
+import { ResumeScan } from '@/components/scan/resume-scan';
 import { AppTheme } from '@/components/shell/app-theme';
+import { CrashScreen } from '@/components/shell/crash-screen';
 import { MatchWatch } from '@/components/shell/match-watch';
-import { launch } from '@/store/launch';
+import { OtherTabScreen } from '@/components/shell/other-tab-screen';
+import { useClockWatch } from '@/hooks/use-clock-watch';
+import { finishLaunch, launch, useLaunch } from '@/store/launch';
 
 void preventAutoHideAsync();
 
@@ -22,21 +26,38 @@ const FONT_FILES = {
   ...Ionicons.font,
 };
 
-export default function RootLayout(): ReactNode {
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const [launched, setLaunched] = useState(false);
-  const ready = launched && (fontsLoaded || !!fontError);
-  useEffect(() => {
-    void launch().then(() => setLaunched(true));
-  }, []);
-  useEffect(() => {
-    if (ready) hide();
-  }, [ready]);
-  if (!ready) return null;
+export function ErrorBoundary(props: ErrorBoundaryProps): ReactNode {
   return (
     <AppTheme>
-      <Stack screenOptions={{ headerShown: false, freezeOnBlur: true }} />
-      <MatchWatch />
+      <CrashScreen whole {...props} />
     </AppTheme>
   );
+}
+
+function Screens(): ReactNode {
+  useClockWatch();
+  useEffect(() => void finishLaunch(), []);
+  return (
+    <>
+      <Stack
+        screenOptions={{ headerShown: false, freezeOnBlur: true }}
+        unstable_screenErrorBoundary={CrashScreen}
+      />
+      <MatchWatch />
+      <ResumeScan />
+    </>
+  );
+}
+
+export default function RootLayout(): ReactNode {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const { id } = useGlobalSearchParams<{ id?: string }>();
+  const { phase } = useLaunch();
+  const shown = phase !== 'cold' && phase !== 'reading' && (fontsLoaded || !!fontError);
+  useEffect(() => void launch(id), [id]);
+  useEffect(() => {
+    if (shown) hide();
+  }, [shown]);
+  if (!shown) return null;
+  return <AppTheme>{phase === 'ready' ? <Screens /> : <OtherTabScreen why={phase} />}</AppTheme>;
 }

@@ -8,3 +8,5 @@ export const MAX_DURATION_MIN = 120;
 export const MAX_ET_HALF_MIN = 20;
 export const MAX_LIST_BYTES = 100 * 1024;
 export const MAX_PHOTO_MEGAPIXELS = 60;
+export const MAX_BACKUP_MB = 200;
+export const MEGABYTE = 1024 * 1024;

@@ -6,3 +6,6 @@ export interface Storage {
   /** The keys that start with `prefix`, in no set order. */
   list(prefix: string): Promise<string[]>;
 }
+
+/** The one record that can be rebuilt from the others, and so has no second copy. */
+export const INDEX_KEY = 'index';

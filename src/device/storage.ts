@@ -1,10 +1,48 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { Storage } from './storage-types';
+import { secondCopy } from './second-copy';
+import { INDEX_KEY, type Storage } from './storage-types';
+
+// On Android, AsyncStorage deletes its database when it fails to open it, so each record is a file too.
+
+let last: Promise<unknown> = Promise.resolve();
+
+/** One call at a time, so that a recovered record never lands on top of a newer one. */
+function inTurn<T>(call: () => Promise<T>): Promise<T> {
+  const result = last.then(call);
+  last = result.catch(() => undefined);
+  return result;
+}
+
+async function read(key: string): Promise<string | undefined> {
+  try {
+    const stored = await AsyncStorage.getItem(key);
+    if (stored !== null) return stored;
+  } catch (error) {
+    return secondCopy.get(key) ?? Promise.reject(error);
+  }
+  const copy = secondCopy.get(key);
+  // If the database has no room for it now, the next read tries again.
+  if (copy !== undefined) await AsyncStorage.setItem(key, copy).catch(() => undefined);
+  return copy;
+}
 
 export const storage: Storage = {
-  get: async (key) => (await AsyncStorage.getItem(key)) ?? undefined,
-  set: (key, value) => AsyncStorage.setItem(key, value),
-  remove: (key) => AsyncStorage.removeItem(key),
-  list: async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
+  get: (key) => inTurn(() => read(key)),
+  set: (key, value) =>
+    inTurn(async () => {
+      await AsyncStorage.setItem(key, value);
+      if (key !== INDEX_KEY) secondCopy.set(key, value);
+    }),
+  remove: (key) =>
+    inTurn(async () => {
+      // The copy goes first: left alone by a kill, it would bring the record back.
+      secondCopy.remove(key);
+      await AsyncStorage.removeItem(key);
+    }),
+  list: (prefix) =>
+    inTurn(async () => {
+      const keys = new Set([...(await AsyncStorage.getAllKeys()), ...secondCopy.keys()]);
+      return [...keys].filter((key) => key.startsWith(prefix));
+    }),
 };

@@ -1,15 +1,14 @@
 import * as v from 'valibot';
 
-import { FORMAT_IDS } from '@/constants/formats';
 import { withoutRuleSet, withRuleSet, type RuleSet } from '@/lib/setup/rule-sets';
 
 import { createRecordStore } from './record-store';
-import { rulesSchema } from './schemas';
+import { ruleSetSchema } from './schemas';
 
 const ruleSets = createRecordStore<RuleSet[]>({
   key: 'rule-sets',
   version: 1,
-  schema: v.array(v.object({ name: v.string(), format: v.picklist(FORMAT_IDS), rules: rulesSchema })),
+  schema: v.array(ruleSetSchema),
   initial: [],
 });
 

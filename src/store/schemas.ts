@@ -17,6 +17,8 @@ import {
   SUB_REASONS,
   TEAMS,
 } from '@/lib/match/types';
+import type { RuleSet } from '@/lib/setup/rule-sets';
+import { CHANNELS, FIRST_CHOICE, SHARE_FORMATS, SHARE_SCOPES } from '@/lib/share/choices';
 
 // These check shape, not range: a form's limits may change, and a saved match must still open.
 
@@ -94,6 +96,7 @@ export const matchSchema = v.object({
   nextSeq: v.number(),
   lastSharedAt: v.optional(instant),
   shareMarks: v.optional(v.array(shareMarkSchema)),
+  edits: v.optional(v.record(v.string(), v.number())),
   createdAt: instant,
   updatedAt: instant,
 } satisfies Fields<Match>);
@@ -128,3 +131,26 @@ export const rowSchema = v.object({
   ]).entries,
   score: v.object(v.entriesFromList(TEAMS, v.number())),
 } satisfies Fields<MatchRow>);
+
+export const ruleSetSchema = v.object({
+  name: v.string(),
+  format: v.picklist(FORMAT_IDS),
+  rules: rulesSchema,
+} satisfies Fields<RuleSet>);
+
+export const settingsSchema = v.object({
+  theme: v.picklist(['system', 'light', 'dark']),
+  clockMode: v.picklist(CLOCK_MODES),
+  durationMin: v.number(),
+  etHalfMin: v.number(),
+  vibration: v.boolean(),
+  /** The last choices on the Share screen. */
+  share: v.optional(
+    v.object({
+      format: v.picklist(SHARE_FORMATS),
+      scope: v.picklist(SHARE_SCOPES),
+      channel: v.picklist(CHANNELS),
+    }),
+    FIRST_CHOICE,
+  ),
+});

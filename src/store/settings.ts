@@ -1,26 +1,9 @@
-import * as v from 'valibot';
+import type * as v from 'valibot';
 
-import { CLOCK_MODES } from '@/lib/match/types';
-import { CHANNELS, FIRST_CHOICE, SHARE_FORMATS, SHARE_SCOPES } from '@/lib/share/choices';
+import { FIRST_CHOICE } from '@/lib/share/choices';
 
 import { createRecordStore } from './record-store';
-
-const settingsSchema = v.object({
-  theme: v.picklist(['system', 'light', 'dark']),
-  clockMode: v.picklist(CLOCK_MODES),
-  durationMin: v.number(),
-  etHalfMin: v.number(),
-  vibration: v.boolean(),
-  /** The last choices on the Share screen. */
-  share: v.optional(
-    v.object({
-      format: v.picklist(SHARE_FORMATS),
-      scope: v.picklist(SHARE_SCOPES),
-      channel: v.picklist(CHANNELS),
-    }),
-    FIRST_CHOICE,
-  ),
-});
+import { settingsSchema } from './schemas';
 
 export type Settings = v.InferOutput<typeof settingsSchema>;
 

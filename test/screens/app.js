@@ -55,6 +55,9 @@ export async function fill(testID, text) {
 export async function advance(ms) {
   const awakeMs = Math.min(ms, SECOND);
   jest.setSystemTime(Date.now() + ms - awakeMs);
+  // The monotonic clock moves too, or the app would take this for someone setting the device's clock.
+  const monotonic = performance.now.bind(performance);
+  performance.now = () => monotonic() + ms - awakeMs;
   await act(() => jest.advanceTimersByTimeAsync(awakeMs));
 }
 

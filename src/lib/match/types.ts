@@ -85,6 +85,8 @@ export interface Match extends MatchSetup {
   lastSharedAt?: string;
   /** What the last share held, and the one before it. */
   shareMarks?: ShareMark[];
+  /** How many changes each sitting has made: see `compareCopies`. */
+  edits?: Record<string, number>;
   createdAt: string;
   updatedAt: string;
 }
