@@ -34,6 +34,8 @@ const notInHermes = [
   { object: 'Intl', property: 'Segmenter' },
 ].map((ban) => ({ ...ban, message: 'Hermes cannot be counted on for it.' }));
 
+const notOnWeb = { object: 'Alert', message: 'It does nothing on the web. Use Dialog.' };
+
 const COLOUR = '/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\\()/i';
 const rawColours = {
   selector: `Literal[value=${COLOUR}], TemplateElement[value.raw=${COLOUR}]`,
@@ -57,7 +59,7 @@ module.exports = defineConfig([
       // Metro builds it as it starts.
       'import/no-unresolved': ['error', { ignore: ['^reader-engine/'] }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
-      'no-restricted-properties': ['error', ...notInHermes],
+      'no-restricted-properties': ['error', ...notInHermes, notOnWeb],
       'no-restricted-syntax': ['error', rawColours, readsTime],
     },
   },

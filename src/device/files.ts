@@ -11,14 +11,15 @@ export async function pickTextFile({
   maxBytes,
   tooLarge,
 }: TextFileRequest): Promise<string | undefined> {
-  const picked = (await getDocumentAsync({ type: types })).assets?.[0];
+  // By default the picker copies the file before its size is known, on Android's main thread.
+  const picked = (await getDocumentAsync({ type: types, copyToCacheDirectory: false })).assets?.[0];
   if (!picked) return undefined;
-  // The picker hands over a copy in the app's cache, never the user's own file.
-  const copy = new File(picked.uri);
+  const file = new File(picked.uri);
   try {
-    if (copy.size > maxBytes) throw new Refusal(tooLarge);
-    return await copy.text();
+    if ((picked.size ?? file.size) > maxBytes) throw new Refusal(tooLarge);
+    return await file.text();
   } finally {
-    copy.delete();
+    // iOS always hands over a temporary copy. Android hands over the user's own file.
+    if (process.env.EXPO_OS === 'ios') file.delete();
   }
 }

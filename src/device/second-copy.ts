@@ -25,7 +25,7 @@ export const secondCopy = {
   set(key: string, value: string): void {
     const promote = (): void =>
       existing(key, ['next'])[0]?.moveSync(fileOf(key, 'json'), { overwrite: true });
-    folder.create({ idempotent: true });
+    folder.create({ idempotent: true, intermediates: true });
     promote();
     const part = fileOf(key, 'part');
     part.write(value);

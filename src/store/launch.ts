@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { sweepCache } from '@/device/cache';
 import { keepOffline } from '@/device/offline';
 import { tabs } from '@/device/tabs';
 import type { Elsewhere } from '@/device/tabs-types';
@@ -43,4 +44,6 @@ export async function launch(matchId?: string): Promise<void> {
 export async function finishLaunch(): Promise<void> {
   if (!useMatches.getState().ready) await loadMatches();
   keepOffline();
+  // Whatever it misses is still there for the next launch.
+  await sweepCache().catch(() => undefined);
 }

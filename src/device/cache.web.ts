@@ -1,0 +1,2 @@
+/** A page keeps photos and shared files in memory only. */
+export async function sweepCache(): Promise<void> {}
