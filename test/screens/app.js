@@ -61,6 +61,11 @@ export async function advance(ms) {
   await act(() => jest.advanceTimersByTimeAsync(awakeMs));
 }
 
+/** Someone sets the device's clock. No time passes. */
+export function setDeviceClock(jumpMs) {
+  jest.setSystemTime(Date.now() + jumpMs);
+}
+
 /** From a fresh install to Live Match. `choose` lists what else to tap on New Match. */
 export async function startMatch({
   home = 'Harbour RFC',

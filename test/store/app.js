@@ -1,9 +1,14 @@
+import { resetPhone } from '../fakes/phone';
 import { disk, wipeDisk } from '../fakes/storage';
 import { KICK_OFF, setupOf } from '../fixtures/match';
+
+jest.mock('expo-file-system', () => jest.requireActual('../fakes/phone').fileSystem);
+jest.mock('@/device/files', () => jest.requireActual('../fakes/files'));
 
 beforeEach(() => {
   jest.useFakeTimers({ now: KICK_OFF });
   wipeDisk();
+  resetPhone();
 });
 
 const { setImmediate } = jest.requireActual('node:timers');
@@ -13,7 +18,7 @@ export const settle = () => new Promise((resolve) => setImmediate(resolve));
 export const pass = (ms) => jest.setSystemTime(Date.now() + ms);
 
 /** Kills the app, if it is running, and launches it on fresh modules: only storage carries over. */
-export async function launchApp() {
+export async function launchApp(matchId) {
   jest.useFakeTimers({ now: Date.now() });
   jest.resetModules();
   const app = Object.assign(
@@ -24,6 +29,12 @@ export async function launchApp() {
       'store/corrections',
       'store/settings',
       'store/notices',
+      'store/write-queue',
+      'store/rule-sets',
+      'store/backup',
+      'store/backup-task',
+      'store/restore',
+      'device/share',
       'lib/match/event-commands',
       'lib/match/period-commands',
       'lib/match/clock-commands',
@@ -31,7 +42,7 @@ export async function launchApp() {
       'lib/match/sheets',
     ].map((path) => jest.requireActual(`@/${path}`)),
   );
-  await app.launch();
+  await app.launch(matchId);
   await settle();
   return {
     ...app,

@@ -1,8 +1,10 @@
+import { decodeMatch } from '@/store/match-format';
+
 import { disk } from '../fakes/storage';
 import { failWhen, launchApp, pass, settle, watchDisk } from './app';
 
 const TRY = { type: 'try', team: 'home' };
-const savedEvents = (id) => JSON.parse(disk.data.get(`match:${id}`)).events;
+const savedEvents = (id) => decodeMatch(disk.data.get(`match:${id}`), disk.data.get(`tail:${id}`)).events;
 
 describe('writing', () => {
   test('taps in one turn make one write, and none touches the index', async () => {
@@ -12,7 +14,33 @@ describe('writing', () => {
     app.runCommand(id, app.record(TRY));
     app.runCommand(id, app.record(TRY));
     await settle();
-    expect(calls).toEqual([`set match:${id}`]);
+    expect(calls).toEqual([`set tail:${id}`]);
+    expect(savedEvents(id)).toHaveLength(2);
+  });
+
+  test('a tap writes little, however long the match', async () => {
+    const app = await launchApp();
+    const id = await app.play(...Array(2000).fill(app.record(TRY)));
+    const document = disk.data.get(`match:${id}`);
+    app.runCommand(id, app.record(TRY));
+    await settle();
+    expect(disk.data.get(`match:${id}`)).toBe(document);
+    expect(disk.data.get(`tail:${id}`).length).toBeLessThan(1500);
+    expect(savedEvents(id)).toHaveLength(2001);
+  });
+
+  test('a write that failed is not tried again once a later one is under way', async () => {
+    const app = await launchApp();
+    const id = await app.play();
+    failWhen((operation) => operation === 'set');
+    app.runCommand(id, app.record(TRY));
+    await settle();
+    disk.before = () => {
+      disk.before = undefined;
+      app.changeSettings({ theme: 'dark' });
+    };
+    app.runCommand(id, app.record(TRY));
+    await settle();
     expect(savedEvents(id)).toHaveLength(2);
   });
 
@@ -92,6 +120,15 @@ describe('launching', () => {
     expect(app.state().rows.map((row) => row.id)).toEqual([live, finished]);
   });
 
+  test('straight into a match reads that one alone, and the list afterwards', async () => {
+    const { live, rows } = await withHistory();
+    const calls = watchDisk();
+    const app = await launchApp(live);
+    expect(calls.filter((call) => /match:|index/.test(call))).toEqual([`get match:${live}`]);
+    await app.finishLaunch();
+    expect(app.state().rows).toEqual(rows);
+  });
+
   test('rebuilds a damaged index', async () => {
     const { rows } = await withHistory();
     const index = disk.data.get('index');
@@ -101,10 +138,10 @@ describe('launching', () => {
   });
 
   test.each([
-    ['cut off', (text) => text.slice(0, 200)],
-    ['from a newer version', (text) => text.replace('"version":1', '"version":2')],
-    ['of the wrong shape', (text) => text.replace('"points":0', '"points":"0"')],
-  ])('a document that is %s is named and kept while the others open', async (_, damage) => {
+    ['cut off', (text) => text.slice(0, 200), 'damaged'],
+    ['from a newer version', (text) => text.replace('"version":1', '"version":2'), 'newer'],
+    ['of the wrong shape', (text) => text.replace('"points":0', '"points":"0"'), 'damaged'],
+  ])('a document that is %s is named and kept while the others open', async (_, damage, why) => {
     const { finished, live } = await withHistory();
     const damaged = damage(disk.data.get(`match:${live}`));
     disk.data.set(`match:${live}`, damaged);
@@ -113,16 +150,31 @@ describe('launching', () => {
     app.runCommand(live, app.record(TRY));
     app.deleteMatch(live);
     await settle();
-    expect(app.state().unreadable).toEqual([live]);
+    expect(app.state().unreadable).toMatchObject([
+      { id: live, why, homeName: 'Harbour RFC', awayName: 'Old "Millians"' },
+    ]);
     expect(disk.data.get(`match:${live}`)).toBe(damaged);
     expect((await app.openMatch(finished)).events).toHaveLength(1);
+  });
+
+  test('a finished match found damaged when opened is named from then on', async () => {
+    const { finished, live } = await withHistory();
+    disk.data.set(`match:${finished}`, '');
+    const app = await launchApp();
+    await app.openMatch(finished);
+    await settle();
+    expect(app.state()).toMatchObject({ rows: [{ id: live }], unreadable: [{ homeName: 'Harbour RFC' }] });
+    expect((await launchApp()).state()).toMatchObject({
+      rows: [{ id: live }],
+      unreadable: [{ id: finished }],
+    });
   });
 
   test('a match whose read failed once opens on the next try', async () => {
     const { live, rows } = await withHistory();
     failWhen((_, key) => key === `match:${live}`);
     const app = await launchApp();
-    expect(app.state().unreadable).toEqual([live]);
+    expect(app.state().unreadable).toEqual([{ id: live, why: 'unread' }]);
     disk.before = undefined;
     await app.openMatch(live);
     expect(app.state().unreadable).toEqual([]);
