@@ -1,4 +1,4 @@
-import { isOnPaper, lengthOf, marksOf } from './marks';
+import { cleanShare, lengthOf, marksOf } from './marks';
 import { around, centreOf, FAINT_BELOW, heightOf, median, widthOf, type Box, type Picture } from './picture';
 import { LETTER } from './straighten';
 
@@ -34,10 +34,15 @@ export function phrasesOf(page: Picture, ruled: Uint8Array): Box[] {
     if (index >= 0) phrases[index] = around(phrases[index]!, mark);
     else if (isLetter(mark)) phrases.push(mark);
   }
+  const isOnPaper = (phrase: Box): boolean => {
+    const shares = [0.2, 0.6, 1, 1.4, 1.8].map((away) =>
+      cleanShare(page, phrase, away * LETTER, FAINT_BELOW),
+    );
+    return median(shares) > (widthOf(phrase) > 5 * LETTER ? 0.6 : 0.75) && shares[0]! > 0.7;
+  };
   return phrases
     .filter(
-      (phrase) =>
-        heightOf(phrase) > 0.7 * LETTER && widthOf(phrase) > 0.3 * LETTER && isOnPaper(page, phrase, 0.8),
+      (phrase) => heightOf(phrase) > 0.7 * LETTER && widthOf(phrase) > 0.3 * LETTER && isOnPaper(phrase),
     )
     .slice(0, MOST_PHRASES);
 }

@@ -49,14 +49,14 @@ export function lengthOf(mark: Box): number {
   return Math.max(widthOf(mark), heightOf(mark));
 }
 
-/** Print has clean paper round much of it. Grass, gravel and wood grain have not. */
-export function isOnPaper(picture: Picture, mark: Box, share: number): boolean {
-  const { left, top, right, bottom } = grown(mark, 4);
-  const isClean = (x: number, y: number): number => Number(shadeAt(picture, x, y) > 235);
+/** How much of a ring round the mark is clean. Print has paper round it; grass and wood grain have not. */
+export function cleanShare(picture: Picture, mark: Box, away: number, cleanAbove = 235): number {
+  const { left, top, right, bottom } = grown(mark, away);
+  const isClean = (x: number, y: number): number => Number(shadeAt(picture, x, y) > cleanAbove);
   let clean = 0;
   for (let x = left; x < right; x++) clean += isClean(x, top) + isClean(x, bottom);
   for (let y = top; y < bottom; y++) clean += isClean(left, y) + isClean(right, y);
-  return clean >= share * 2 * (right - left + bottom - top);
+  return clean / (2 * (right - left + bottom - top));
 }
 
 export interface Letters {
@@ -72,8 +72,8 @@ export function lettersOf(picture: Picture): Letters {
       Math.min(widthOf(mark), heightOf(mark)) >= 2 &&
       lengthOf(mark) >= SMALLEST_LETTER &&
       lengthOf(mark) <= LARGEST_LETTER &&
-      isOnPaper(picture, mark, 0.4) &&
-      isOnPaper(picture, grown(mark, 24), 0.55),
+      cleanShare(picture, mark, 4) > 0.4 &&
+      cleanShare(picture, mark, 28) > 0.55,
   );
   const size = median(likely.map(lengthOf));
   return { size, marks: likely.filter((mark) => lengthOf(mark) > size / 2 && lengthOf(mark) < size * 5) };

@@ -9,10 +9,16 @@ const MENDS: [RegExp, string | ((found: string) => string)][] = [
   [/(?<=^| )[\]}]J?(?=\p{Ll}{2})/gu, 'J'],
   // Without serifs, I and l are one stroke. A word that starts with it has a capital, "le" and "la" aside.
   [/(?<=^|[\d. -])[l|[](?![ea] )(?=\p{Ll}{2})/gu, 'I'],
-  [/(?<=\p{Ll})(?<!Ma?c)[I|]|(?<=[A-Z])[I|](?=\p{Ll})|(?<=\bA)[IL|1](?= \p{Lu}?\p{Ll})/gu, 'l'],
+  [/(?<=\p{Ll})(?<!Ma?c)[I|]|(?<=[A-Z])[I|](?=\p{Ll})|(?<=\bA)[IL|1](?= \S*\p{Ll})/gu, 'l'],
   [/(?<=\bMc)l/g, 'I'],
+  [/(?<=\p{Ll})(?<!Ma?c)(?:LL|Ll?(?!\p{L}))/gu, (letters) => letters.toLowerCase()],
   [/lll/g, 'll'],
-  [/(?<=^\d\d?\.? )[cosuvwxz](?!an |on )(?=\p{Ll}+ \p{Lu})/gu, (letter) => letter.toUpperCase()],
+  // A narrow space gets lost, and some capitals differ from their small letters only in size.
+  [/(?<=\p{Lu}\p{Ll}{2,})(?<!Mac|Fitz|Van|Del)(?=\p{Lu}[\p{Ll}'])/gu, ' '],
+  [
+    /(?<=^\d\d?\.? )[cosuvwxz](?!an |on )(?=\p{Ll}+ \p{Lu})|(?<=\p{Lu}\p{Ll}+ )[cosuvwxz](?=\p{Ll}+$)/gu,
+    (letter) => letter.toUpperCase(),
+  ],
   // The model has no ñ.
   [/(?<=[áú])[fî]i?(?=e[sz])/g, 'ñ'],
   [/0(?='\p{Lu})|(?<=^|\D )0(?=\p{Ll}{2})/gu, 'O'],

@@ -70,6 +70,14 @@ export function cutOut(picture: Picture, box: Box, margin: number, scale: Point)
   );
 }
 
+/** Takes back some blur along the line, so that "rn" stays apart from "m". `reach` is in pixels. */
+export function sharpened(picture: Picture, reach: number): Picture {
+  return drawPicture(picture.width, picture.height, (x, y) => {
+    const shade = picture.pixels[y * picture.width + x]!;
+    return shade + 1.2 * (shade - (shadeAt(picture, x - reach, y) + shadeAt(picture, x + reach, y)) / 2);
+  });
+}
+
 export function widthOf(box: Box): number {
   return box.right - box.left;
 }

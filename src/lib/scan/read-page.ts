@@ -1,8 +1,8 @@
 import { linesOf, phrasesOf } from './layout';
 import { evenLight } from './light';
-import { lettersOf } from './marks';
+import { lettersOf, type Letters } from './marks';
 import { mendReading } from './mend';
-import { cutOut, grown, median, widthOf, type Box, type Picture } from './picture';
+import { cutOut, grown, median, PAPER, sharpened, widthOf, type Box, type Picture } from './picture';
 import { rubOutRuling } from './ruling';
 import { LETTER, straighten } from './straighten';
 
@@ -31,14 +31,27 @@ const UNSURE_SIGN = '\uFFFD';
 function readPhrase(page: Picture, phrase: Box, readLine: LineReader, scales = SCALES): Reading {
   const readings: Reading[] = [{ text: '', confidence: 0 }];
   for (const scale of scales) {
-    const { text: raw, confidence } = readLine(cutOut(page, grown(phrase, 2), LETTER / 2, scale));
+    const line = sharpened(cutOut(page, grown(phrase, 2), LETTER / 2, scale), 2 * scale.x);
+    const { text: raw, confidence } = readLine(line);
     const text = mendReading(raw);
     if (!text) continue;
-    if (confidence >= SURE || readings.some((other) => other.text === text))
+    if (confidence >= SURE || (confidence >= UNSURE && readings.some((other) => other.text === text)))
       return { text, confidence: SURE };
     readings.push({ text, confidence });
   }
   return readings.reduce((best, reading) => (reading.confidence >= best.confidence ? reading : best));
+}
+
+/** A dark picture may be light print on a dark ground, as in a screenshot, so it is tried both ways. */
+function printIn(photo: Picture): { even: Picture; letters: Letters } {
+  const ways = [photo];
+  const shades = Array.from({ length: photo.pixels.length / 997 }, (_, at) => photo.pixels[at * 997]!);
+  if (median(shades) < PAPER * 0.4)
+    ways.push({ ...photo, pixels: photo.pixels.map((shade) => PAPER - shade) });
+  return ways
+    .map(evenLight)
+    .map((even) => ({ even, letters: lettersOf(even) }))
+    .reduce((best, way) => (way.letters.marks.length > best.letters.marks.length ? way : best));
 }
 
 /** The text in a photo of a page, whichever way up: a line for each row, with a tab between columns. */
@@ -47,8 +60,7 @@ export function readPage(
   readLine: LineReader,
   onProgress: (share: number) => void,
 ): string[] {
-  const even = evenLight(photo);
-  const letters = lettersOf(even);
+  const { even, letters } = printIn(photo);
   if (letters.marks.length < 3) return [];
   onProgress(0.1);
   const page = straighten(even, letters);
@@ -75,7 +87,8 @@ export function readPage(
     phrases.flatMap((phrase, index) => {
       const { text, confidence } = readPhrase(page, phrase, readLine);
       onProgress(0.25 + (0.75 * (index + 1)) / phrases.length);
-      return text ? { ...phrase, text: mendReading(text) + (confidence < UNSURE ? UNSURE_SIGN : '') } : [];
+      const isSpeck = !/\p{L}{2}/u.test(text) && (confidence < UNSURE || !/[\d#]/.test(text));
+      return isSpeck ? [] : { ...phrase, text: confidence < UNSURE ? text + UNSURE_SIGN : text };
     }),
   );
 }

@@ -3,11 +3,13 @@ import { LETTER } from './straighten';
 
 /** The blurred edge of a line, in pixels. */
 const FRINGE = 2;
+/** On curled paper a line is a staircase of runs, as short as this. */
+const SHORTEST_STAIR = 1.8 * LETTER;
 
-/** Flags the pixels of each dark run at least `least` long, and its fringe. */
-function longRuns({ pixels, width, height }: Picture, upright: boolean, least: number): Uint8Array {
+/** Flags each line that is somewhere straight for `least` pixels, and its fringe. */
+function ruledLines({ pixels, width, height }: Picture, upright: boolean, least: number): Uint8Array {
   const [lines, length, lineStep, step] = upright ? [width, height, 1, width] : [height, width, width, 1];
-  const flags = new Uint8Array(pixels.length);
+  const runs: { first: number; last: number }[] = [];
   for (let line = 0; line < lines; line++) {
     let run = 0;
     for (let along = 0, at = line * lineStep; along <= length; along++, at += step) {
@@ -15,11 +17,16 @@ function longRuns({ pixels, width, height }: Picture, upright: boolean, least: n
         run++;
         continue;
       }
-      if (run >= least)
-        for (let back = 1; back <= run; back++)
-          for (let side = -FRINGE; side <= FRINGE; side++) flags[at - back * step + side * lineStep] = 1;
+      if (run >= SHORTEST_STAIR) runs.push({ first: at - run * step, last: at - step });
       run = 0;
     }
+  }
+  const flags = new Uint8Array(pixels.length);
+  // There and back, to follow the stairs both ways from a long run.
+  for (const { first, last } of [...runs, ...runs.reverse()]) {
+    if (last - first < least * step && !flags[first] && !flags[last]) continue;
+    for (let at = first; at <= last; at += step)
+      for (let side = -FRINGE; side <= FRINGE; side++) flags[at + side * lineStep] = 1;
   }
   return flags;
 }
@@ -27,11 +34,15 @@ function longRuns({ pixels, width, height }: Picture, upright: boolean, least: n
 /** Rubs a table's lines out of a straightened page, and flags the pixels where the upright ones were. */
 export function rubOutRuling(page: Picture): Uint8Array {
   const { pixels, width } = page;
-  const level = longRuns(page, false, 7 * LETTER);
-  const upright = longRuns(page, true, 3.5 * LETTER);
+  const level = ruledLines(page, false, 7 * LETTER);
+  const upright = ruledLines(page, true, 3.5 * LETTER);
   // The tail of a g or a y that dips into a line keeps that stretch of it.
-  for (let at = pixels.length - 1; at >= width; at--)
-    if (level[at] && !level[at - width] && pixels[at - width]! < FAINT_BELOW)
+  for (let at = pixels.length - 1; at >= 2 * width; at--)
+    if (
+      level[at] &&
+      !level[at - width] &&
+      Math.max(pixels[at - width]!, pixels[at - 2 * width]!) < FAINT_BELOW
+    )
       for (let below = at; level[below]; below += width) level[below] = 0;
   for (let at = 0; at < pixels.length; at++) if (level[at] || upright[at]) pixels[at] = PAPER;
   return upright;
