@@ -47,7 +47,7 @@ export function previewOf(found: readonly FoundTeam[], names: PerTeam<string>, o
   return found.map(({ headings, rows }, index) => ({
     team: index === 0 ? first : otherTeam(first),
     heading: headings[0],
-    rows: rows.map((row) => ({ ...row, number: String(row.number) })),
+    rows: rows.map((row) => ({ ...row, number: String(row.number || '') })),
   }));
 }
 

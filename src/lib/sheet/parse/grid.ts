@@ -40,6 +40,9 @@ function plainText(text: string): string {
       .replace(/\p{M}{8,}/gu, '')
       .normalize()
       .replace(CHAT_STAMP, '')
+      .replace(/ @(?=\S)/g, ' ')
+      // A list copied from a web page has each number on a line of its own.
+      .replace(/^(\d\d?)\.? ?\n\n?(?=[^\d\s])/gm, '$1 ')
   );
 }
 
@@ -60,7 +63,8 @@ function cellsOf(text: string): string[][] {
   const withDigits = lines.filter((line) => /\d/.test(line)).length;
   const tables = ['\t', ';', ',', '|'].filter((sign) => text.includes(sign)).map((sign) => split(text, sign));
   const best = tables.reduce((most, rows) => (numberedRows(rows) > numberedRows(most) ? rows : most), []);
-  if (numberedRows(best) > withDigits / 3) return best;
+  const runOn = text.match(/\d[.)]? [^\d\s|;,]/g)?.length ?? 0;
+  if (numberedRows(best) > Math.min(runOn, withDigits) / 3) return best;
   if (text.includes('\t')) return split(text, '\t');
   const aligned = lines.filter((line) => /\S {3,}\S/.test(line)).length > withDigits / 2;
   return lines.map((line) => (aligned ? line.trim().split(/ {2,}/) : [line]));

@@ -1,4 +1,4 @@
-import { CAPTAINCY, FIRST_POSITION, LAST_POSITION, PARTICLE, POSITION } from './words';
+import { CAPTAINCY, FIRST_POSITION, LAST_POSITION, NUMBER_EIGHT, PARTICLE, POSITION } from './words';
 
 /** Enough to tell that a name is too long, and a bound on the work spent on it. */
 export const MOST_WORDS_LENGTH = 160;
@@ -13,10 +13,7 @@ export function isMostly<T>(items: readonly T[], test: (item: T) => boolean): bo
 function capitalised(word: string): string {
   return word
     .toLowerCase()
-    .replace(
-      /(^[od]['’]|^mc|^|-mc|[-.])(\p{L})/gu,
-      (_, lead: string, letter: string) => lead + letter.toUpperCase(),
-    );
+    .replace(/(?<=(?:^['‘]?|[-.])(?:[od]['’]|mc)?)./g, (letter) => letter.toUpperCase());
 }
 
 /** Words in one case throughout get a name's usual capitals. Any other spelling is the writer's choice. */
@@ -42,7 +39,7 @@ function partsOf(words: string): string[] {
   return words
     .slice(0, MOST_WORDS_LENGTH)
     .replace(/[([{][^)\]}]*[)\]}]?/g, ' ')
-    .replace(/\b(?:number|no\.?) ?8\b/gi, 'Eight')
+    .replace(NUMBER_EIGHT, 'Eight')
     .replace(/\b2nd\b/gi, 'Second')
     .split(/ - | -|- |[–—:;|/•·]|\S*[\d@]\S*/)
     .map((part) => part.replace(/\s+/g, ' ').replace(/^[^\p{L}'‘’\uFFFD]+|[^\p{L}\p{M}'’"]+$/gu, ''))
@@ -67,14 +64,14 @@ function givenNameFirst(name: string): string {
  * a position only if most of the list has one in the same place.
  */
 export function namesIn(entries: readonly string[]): string[] {
-  let names = entries.map((words) => {
+  const names = entries.map((words) => {
     const parts = partsOf(words);
     const name = parts.find((part) => !POSITION.test(part) && !CAPTAINCY.test(part)) ?? parts[0] ?? '';
-    return name.replace(/ (?:vice[ -])?capt(?:ain)?$/i, '');
+    return name.replace(/ (?:vice[ -])?capt(?:ain)?$|(?<= \S+) v?c$/i, '');
   });
-  for (const position of [LAST_POSITION, FIRST_POSITION]) {
-    const hasOne = (name: string): boolean => position.test(name) && name.replace(position, '').includes(' ');
-    if (isMostly(names, hasOne)) names = names.map((name) => name.replace(position, ''));
-  }
-  return names.map((name) => inNameCase(givenNameFirst(name)));
+  const count = (position: RegExp): number =>
+    names.filter((name) => position.test(name) && name.replace(position, '').includes(' ')).length;
+  const position = count(FIRST_POSITION) > count(LAST_POSITION) ? FIRST_POSITION : LAST_POSITION;
+  const listed = count(position) > names.length / 2;
+  return names.map((name) => inNameCase(givenNameFirst(listed ? name.replace(position, '') : name)));
 }

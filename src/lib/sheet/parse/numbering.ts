@@ -1,9 +1,22 @@
 import { isShirtNumber } from '../../match/sheets';
 import type { Entry, Grid } from './grid';
+import { SECTION } from './words';
 
 /** How many rows away a number may be that tells what a lost one was. */
 const REACH = 4;
 const SMUDGE_THEN_NAME = /^\S{1,3} (\p{Lu}\S* .*\p{L}.*)$/u;
+
+/** A typed table's row with no number is a heading, unless it is in the thick of the list. Then it gets 0. */
+export function withoutHeadings(entries: readonly Entry[]): Entry[] {
+  const numbered = new Set(entries.flatMap(({ number, row }) => (number === undefined ? [] : row)));
+  return entries.flatMap((entry) => {
+    const { number, row, words } = entry;
+    if (number !== undefined) return entry;
+    const isPlayer =
+      numbered.has(row - 1) && numbered.has(row + 1) && words.includes(' ') && !SECTION.test(words);
+    return isPlayer ? { ...entry, number: 0 } : [];
+  });
+}
 
 /** Lines of a photo that may be rows whose number was read as something else: "U Sam Jones". */
 export function smudgedEntries(rest: Grid, found: readonly Entry[]): Entry[] {

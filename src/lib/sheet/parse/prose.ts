@@ -1,6 +1,6 @@
 import type { Entry, Grid } from './grid';
 import { MOST_WORDS_LENGTH } from './names';
-import { AFTER_OTHER_NUMBER, BEFORE_OTHER_NUMBER, FIXTURE, OFFICIAL } from './words';
+import { AFTER_OTHER_NUMBER, BEFORE_OTHER_NUMBER, FIXTURE, NUMBER_EIGHT, OFFICIAL, POSITION } from './words';
 
 type Found = Pick<Entry, 'number' | 'words' | 'label'>;
 
@@ -16,14 +16,15 @@ function isPlayer({ words }: Found): boolean {
 }
 
 function numbersFirst(cell: string): Found[] {
-  const text = cell.replace(NOTE, (note) => (OFFICIAL.test(note) ? note : ' '));
-  // "Number 8" after a name is a position.
-  const starts = [...text.matchAll(LEADING_NUMBER)].filter(
-    (start, at, all) => at === 0 || !(start[3] === '8' && /^n/i.test(start[2]!) && !all[0]![2]),
-  );
+  const text = cell
+    .replace(NOTE, (note) => (OFFICIAL.test(note) ? note : ' '))
+    // In a list that does not write "No." before its numbers, "No. 8" is a position.
+    .replace(NUMBER_EIGHT, (found) => (/^\W{0,3}\d/.test(cell) ? 'Eight' : found));
+  const starts = [...text.matchAll(LEADING_NUMBER)];
   const from = (at: number): number | undefined => starts[at] && starts[at].index + starts[at][1]!.length;
   const lead = text.slice(0, from(0)).trim().slice(-MOST_WORDS_LENGTH);
-  const opensList = !/[\p{L}\d]/u.test(lead) || lead.endsWith(':') || starts.length > 3;
+  const opensList =
+    !/[\p{L}\d]/u.test(lead) || lead.endsWith(':') || POSITION.test(lead) || starts.length > 3;
   if (!opensList || BEFORE_OTHER_NUMBER.test(lead) || OFFICIAL.test(lead)) return [];
   let label = lead.endsWith(':') ? lead.slice(0, -1) : undefined;
   return starts
@@ -31,7 +32,7 @@ function numbersFirst(cell: string): Found[] {
       const rest = text.slice(start.index + start[0].length, from(at + 1)).slice(0, MOST_WORDS_LENGTH);
       // "1 Gethin Pryce. Replacements: 16 …" runs on into the next list.
       const [, words = rest, next] = /^(.*\p{L}{2})[.;] ([^.;:]+):/u.exec(rest) ?? [];
-      const found = { number: Number(start[3]), words: words.trim(), label };
+      const found = { number: Number(start[3]), words: words.trim().replace(/,? (?:and|&)$/, ','), label };
       label = next ?? label;
       return found;
     })
@@ -63,5 +64,6 @@ export function readProse(grid: Grid, tableEntries: number): Entry[] {
   const first = entriesOf(grid, numbersFirst);
   const last = entriesOf(grid, numbersLast);
   // "Sam Jones 10" has the shape of "Pitch 2", so it counts only as the list's own way of writing.
-  return last.length > Math.max(1, first.length + tableEntries) ? last : first;
+  const alone = last.length === 1 && !/^\p{Lu}\S+ \p{Lu}/u.test(last[0]!.words);
+  return last.length > first.length + tableEntries && !alone ? last : first;
 }

@@ -1,6 +1,6 @@
 import { numberIn, type Entry, type Grid } from './grid';
 import { isCapitals, isMostly, MOST_WORDS_LENGTH } from './names';
-import { columnTitle, OFFICIAL, POSITION, type ColumnTitle } from './words';
+import { columnTitle, NO_NAME, OFFICIAL, POSITION, type ColumnTitle } from './words';
 
 interface Column {
   index: number;
@@ -20,10 +20,12 @@ interface Block {
 const isNumber = (cell: string): boolean => numberIn(cell) !== undefined;
 const isWords = (cell: string): boolean =>
   /^['‘’"]?\p{L}[^\d(]+(?:\(|$)/u.test(cell.slice(0, MOST_WORDS_LENGTH));
-const isVaried = ({ cells }: Column): boolean => new Set(cells).size >= Math.min(cells.length / 2, 12);
+const isVaried = ({ cells }: Column): boolean => new Set(cells).size > Math.min(2, cells.length / 5);
 const holdsNumbers = (column: Column): boolean => isMostly(column.cells, isNumber);
 const holdsNames = (column: Column): boolean =>
   isMostly(column.cells, isWords) && !isMostly(column.cells, (cell) => POSITION.test(cell));
+const canBeSurname = (cell: string): boolean =>
+  isWords(cell) && (!POSITION.test(cell) || /^(?:lock|hooker|back)$/i.test(cell));
 const holdsSingleWords = ({ cells }: Column): boolean => isMostly(cells, (cell) => !cell.includes(' '));
 
 function isHeader(row: readonly string[]): boolean {
@@ -55,7 +57,14 @@ function namesAmong(columns: readonly Column[]): Column[] {
   if (given.length > 0 && family.length > 0) return [...given, ...family];
   if (full[0]) return holdsSingleWords(full[0]) ? [...given, ...full, ...family] : full;
   const likely = columns.filter((column) => column.title !== 'team' && holdsNames(column));
-  const [first, second] = likely.some(isVaried) ? likely.filter(isVaried) : likely;
+  // A club's name may repeat down the side. So may a given name, which the next column completes.
+  const whole = likely.find((column) => isVaried(column) && !holdsSingleWords(column));
+  const [first, next] = whole && !isVaried(likely[0]!) ? [whole] : likely;
+  const second =
+    next ??
+    columns.find(
+      ({ index, other, cells }) => index - 1 === first?.index && !other && cells.every(canBeSurname),
+    );
   if (!first) return [];
   const halves = second && holdsSingleWords(first) && second.cells.length > first.cells.length / 2;
   if (!halves) return [first];
@@ -103,7 +112,12 @@ function blocksOf(columns: readonly Column[]): Block[] {
   if (
     numbers.length === 1 &&
     both.every(
-      (block) => isFull(block) && block.names.every((names) => names.cells.length > 4 && isVaried(names)),
+      (block) =>
+        isFull(block) &&
+        block.names.every(
+          (names) =>
+            new Set(names.cells).size > Math.max(4, 0.9 * names.cells.length) && !holdsSingleWords(names),
+        ),
     )
   )
     return both;
@@ -128,6 +142,7 @@ export function readTable(grid: Grid): { entries: Entry[]; rest: Grid } {
         .trim();
       const shirt = cells[number.index] ?? '';
       if (!/^[^\d\p{L}]{0,3}\p{L}/u.test(words) || (!isNumber(shirt) && shirt.length > 3)) return [];
+      if (NO_NAME.test(words)) return [];
       const column = Math.min(number.index, ...names.map(({ index }) => index));
       return [{ number: numberIn(shirt), words, row, column, label: team && cells[team.index] }];
     });

@@ -28,7 +28,15 @@ const UNITS = anyOf(`[ap]\\.?m k\\.?/?o noon h(?:rs?|ours?) mins minutes? player
 export const POSITION = whole(POSITIONS);
 export const LAST_POSITION = new RegExp(` ${POSITIONS}$`, 'i');
 export const FIRST_POSITION = new RegExp(`^${POSITIONS} `, 'i');
+export const NUMBER_EIGHT = /\b(?:number|no\.?) ?8\b/gi;
 export const MONTH = whole(`${MONTHS}\\.?`);
+export const MONTH_OR_SURNAME = whole('(?:march|april|may|august)\\.?');
+/** What stands beside a number in a table's title or footer. */
+export const NO_NAME = whole(
+  `${anyOf('(?:grand_|sub_)?totals? sum count players round week match pitch page')}:?`,
+);
+export const NOBODY = whole(anyOf('tb[acd] vacant a\\.?_n\\.?_other'));
+export const ADDRESS = / (?:road|rd|street|avenue|drive|crescent)(?:$|[ ,.])/i;
 export const OFFICIAL = new RegExp(`(?:^|[ (])${OFFICIALS}(?:$|[ :.,)])`, 'i');
 export const FIXTURE = /\S (?:v|vs|versus)\.? \S/i;
 

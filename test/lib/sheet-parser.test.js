@@ -1,0 +1,203 @@
+import { Refusal } from '@/lib/refusal';
+import { parseSheet } from '@/lib/sheet/parse';
+import { previewOf } from '@/lib/sheet/preview';
+
+/** Ticked rows only, with " v " between teams. */
+const ticked = (text, options) =>
+  parseSheet(text, options)
+    .map(({ rows }) =>
+      rows.flatMap(({ number, name, selected }) => (selected ? `${number} ${name}` : [])).join(', '),
+    )
+    .join(' v ');
+
+const doubts = (text, options) => parseSheet(text, options)[0].rows.flatMap(({ doubt }) => doubt ?? []);
+
+test.each([
+  '10 Sam Jones',
+  '10. Sam Jones (c)',
+  '10.Sam Jones ©',
+  '10Sam Jones',
+  'No. 10 – JONES, Sam',
+  'No 10 Jones, Sam (Captain)',
+  '#10 Sam JONES',
+  '(10) Sam Jones [vc]',
+  '10) sam jones',
+  '10: SAM JONES - Captain',
+  '10 - Sam Jones - Fly-half',
+  '10 Sam Jones, fly-half',
+  '10 Sam Jones C',
+  '10 Fly-half: Sam Jones',
+  '10 Sam Jones 4410937',
+  '10 Sam Jones 07700 900123',
+  '10 Sam Jones (Leeds, 24 caps)',
+  '10 Sam Jones – 24 caps',
+  '• *10* _Sam Jones_ 💪🏽',
+  '10 @Sam Jones',
+  '🔟 Sam Jones',
+  '1️⃣0️⃣ Sam Jones',
+  '１０\u00A0Sam  Jones',
+  '[09/01/2027, 12:45] Coach Dai: 10 Sam Jones',
+  '10,Sam Jones',
+  '10.0;"Jones, Sam"',
+  '| 10 | Sam Jones |',
+  'Sam Jones\t10',
+  'Sam Jones (10)',
+  '10\tSam\tJones',
+  '10\tJONES\tSam',
+  '10\tFly-half\tSam Jones\t4410937',
+])('%s', (text) => expect(ticked(text)).toBe('10 Sam Jones'));
+
+test.each([
+  'Gaël Lefèvre',
+  "Ana Fa'alogo",
+  'Cian O’Shea',
+  'Jean-Luc St John',
+  'JJ van der Berg',
+  'Al McAllister',
+  'S. Jones',
+  'Cian Lock',
+  'Jonty May',
+  'May Jones',
+  'Lukhanyo Am',
+  'Min Ko',
+  'Sam V Jones',
+  "'Aisea ʻOfa",
+  '山田 太郎',
+])('%s is kept as written', (name) => {
+  expect(ticked(`11 ${name}`)).toBe(`11 ${name}`);
+  expect(ticked(`11\t${name}\tWing`)).toBe(`11 ${name}`);
+});
+
+test.each([
+  '1st XV v Castle Vale',
+  'U14 Girls',
+  'Under 14 Cup: Round 2',
+  '9 January',
+  '9 January 2027',
+  '9 Jan, meet 12:45',
+  '9-Jan-27',
+  'Sat 3 Oct',
+  'Date: 3 Oct at home',
+  '09/01/2027 Home',
+  '14:30 Kick-off',
+  '2.30 Kick-off',
+  '2 pm KO',
+  '2PM KO',
+  'Kick-off 3 pm · Pitch 2',
+  'Venue: 12 Station Road',
+  '12 Station Road',
+  '4G pitch',
+  '3 more needed please',
+  '£5 Match Fee',
+  'Referee: Niamh Wingate',
+  'Touch judges: 1 Al Wu, 2 Joe Park',
+  'Harbour 24 Castle Vale 17',
+  'Page 1 of 2',
+])('"%s" is no player', (line) => {
+  expect(ticked(`${line}\n\n21 Sam Jones\n22 Al Wu\n\n${line}`)).toBe('21 Sam Jones, 22 Al Wu');
+});
+
+test.each([
+  ['lone carriage returns', '2 Al Hooker\r4 Cian Lock\r8 Pieter van der Berg'],
+  ['capitals', 'NO.;FIRST NAME;SURNAME\n2;AL;HOOKER\n4;CIAN;LOCK\n8;PIETER;VAN DER BERG'],
+  ['surname first', 'last_name,first_name,shirt_number\nHooker,Al,2\nLock,Cian,4\nvan der Berg,Pieter,8'],
+  [
+    'ages and clubs',
+    'Age,Club,Player,No\n21,Old Wesley,Al Hooker,2\n22,Cork Con,Cian Lock,4\n23,St Marys,Pieter van der Berg,8',
+  ],
+  [
+    'ages, with no header',
+    '2,Al Hooker,27,Old Wesley\n4,Cian Lock,19,Cork Con\n8,Pieter van der Berg,23,St Marys',
+  ],
+  ['a total', 'Al Hooker,2\nCian Lock,4\nPieter van der Berg,8\nTotal,14'],
+  ['a row count', '0,2,Al Hooker\n1,4,Cian Lock\n2,8,Pieter van der Berg'],
+  [
+    'a coach in the table',
+    'No,Name,Role\n2,Al Hooker,\n4,Cian Lock,\n8,Pieter van der Berg,\n9,Dai Rees,Coach',
+  ],
+  ['positions after one space', '2 Al Hooker Hooker\n4 Cian Lock Lock\n8 Pieter van der Berg Number 8'],
+  ['positions first', '2 Hooker Al Hooker\n4 Second row Cian Lock\n8 No. 8 Pieter van der Berg'],
+  ['positions before the number', 'Hooker 2 Al Hooker\nLock 4 Cian Lock\nBack row 8 Pieter van der Berg'],
+  [
+    'columns of spaces',
+    '2   Al Hooker             Leeds\n4   Cian Lock             York\n8   Pieter van der Berg   Hull',
+  ],
+  ['numbers last', 'Pitch 3\nAl Hooker 2\nCian Lock - 4\nPieter van der Berg (8)'],
+  ['numbers on their own lines', '2\nAl Hooker\n4\nCian Lock\n8\nPieter van der Berg'],
+  ['one line', 'Harbour: 8 Pieter van der Berg (Wu 55); 4 Cian Lock. Replacements: 2 Al Hooker.'],
+  ['a sentence', '2 Al Hooker, 4 Cian Lock and 8 Pieter van der Berg'],
+  ['a bench beside', 'Starting XV\tBench\n4 Cian Lock\t8 Pieter van der Berg\n2 Al Hooker'],
+  ['a bench in columns', 'No\tName\t\tNo\tName\n2\tAl Hooker\t\t8\tPieter van der Berg\n4\tCian Lock'],
+  ['a stray quotation mark', '2,"Al Hooker\n4,Cian Lock\n8,Pieter van der Berg'],
+])('a list with %s', (_, text) =>
+  expect(ticked(text)).toBe('2 Al Hooker, 4 Cian Lock, 8 Pieter van der Berg'),
+);
+
+describe('two teams', () => {
+  const sides = (text, home, away) =>
+    previewOf(parseSheet(text), { home, away }, 'away').map(({ team }) => team);
+
+  test.each([
+    'Dockers v Kestrels\nKestrels\tDockers\n1 Al Wu\t1 Joe Park\n2 Sam Jones\t2 Huw Rees',
+    'Kestrels,,Dockers,\nNo,Name,No,Name\n1,Al Wu,1,Joe Park\n2,Sam Jones,2,Huw Rees',
+    'Kestrels\n1 Al Wu\nBench\n2 Sam Jones\n\nDockers\n1 Joe Park\nBench\n2 Huw Rees',
+    'Kestrels: 2 Sam Jones, 1 Al Wu. Dockers: 2 Huw Rees, 1 Joe Park.',
+    'team,number,name\nKestrels,1,Al Wu\nDockers,1,Joe Park\nKestrels,2,Sam Jones\nDockers,2,Huw Rees',
+  ])('%j', (text) => {
+    expect(ticked(text)).toBe('1 Al Wu, 2 Sam Jones v 1 Joe Park, 2 Huw Rees');
+    expect(sides(text, 'Dockers RFC', 'Away')).toEqual(['away', 'home']);
+    expect(sides(text, 'Harbour', 'Old Millians')).toEqual(['home', 'away']);
+  });
+
+  test.each(['1 Al Wu 1 Joe Park\n2 Sam Jones 2 Huw Rees', '1 Al Wu\n2 Sam Jones\n1 Joe Park\n2 Huw Rees'])(
+    'with no headings: %j',
+    (text) => expect(ticked(text)).toBe('1 Al Wu, 2 Sam Jones v 1 Joe Park, 2 Huw Rees'),
+  );
+
+  test('one team goes to the open tab, whatever its heading', () => {
+    expect(sides('Harbour: 1 Al Wu', 'Harbour', 'Dockers')).toEqual(['away']);
+  });
+});
+
+test('a surname that is a month is a player when it follows on', () => {
+  expect(ticked('3 May\n\n10 Ford\n11 May\n12 Lock')).toBe('10 Ford, 11 May, 12 Lock');
+});
+
+test('a doubtful or duplicate row comes unticked, with the reason', () => {
+  const text = `1 Al Wu\n1 Joe Park\n2 TBC\n3 Ga\uFFFDl Rees\n4 Sam ${'x'.repeat(60)}\n5 Huw Rees?\n100 Sam Jones`;
+  expect(ticked(text)).toBe('1 Al Wu');
+  expect(doubts(text)).toEqual(
+    ['listed twice', 'No player', 'spelling', '60 characters', 'question mark', '1 to 99'].map((words) =>
+      expect.stringContaining(words),
+    ),
+  );
+});
+
+test('a player with no number is shown, not dropped', () => {
+  expect(doubts('1,Al Wu\n,Sam Jones\n3,Joe Park\n,Replacements\n16,Huw Rees')).toEqual(['Has no number']);
+});
+
+describe('a number that a photo lost', () => {
+  const scanned = { scanned: true };
+
+  test.each(['U Sam Jones', '10 Sam Jones', '711 Sam Jones'])('is taken from its place: %s', (line) => {
+    expect(ticked(`10 Al Wu\n${line}\n12 Joe Park`, scanned)).toBe('10 Al Wu, 11 Sam Jones, 12 Joe Park');
+  });
+
+  test('is only suggested at the end of a list, where numbers often jump', () => {
+    expect(doubts('19\tAl Wu\n20\tSam Jones\n\tJoe Park', scanned)).toEqual([
+      'Hard to read: check the number',
+    ]);
+  });
+
+  test('is never changed when it could be right', () => {
+    const text = '3 Al Wu\n24 Sam Jones\n5 Joe Park';
+    expect(doubts(text, scanned)).toEqual(['Out of order: could be number 4']);
+    expect(doubts(text)).toEqual([]);
+  });
+});
+
+test('more than 100 KB is refused, counted in bytes', () => {
+  expect(parseSheet('a'.repeat(100 * 1024))).toEqual([]);
+  expect(() => parseSheet('é'.repeat(51 * 1024))).toThrow(Refusal);
+});
