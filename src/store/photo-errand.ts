@@ -7,7 +7,7 @@ import { TEAMS, type PerTeam, type SheetRow, type Team } from '@/lib/match/types
 import { openMatch, runCommand } from './matches';
 import { createRecordStore } from './record-store';
 import { sheetRowSchema } from './schemas';
-import { queueWrite } from './write-queue';
+import { finishSaving } from './write-queue';
 
 /** Where the user was when the camera opened. A phone may end the app to make room for it. */
 export interface Errand {
@@ -36,9 +36,8 @@ let recovered: Photo | undefined;
 
 export async function fetchPhoto(source: PhotoSource, errand: Errand): Promise<Photo | undefined> {
   record.change(() => ({ errand }));
-  // Writes run in order, so this one runs once the errand and the draft are stored.
-  if (source === 'camera')
-    await new Promise<void>((stored) => queueWrite('before-camera', async () => stored()));
+  // A browser opens its file chooser only straight from a tap, and the gallery is the lesser risk.
+  if (source === 'camera') await finishSaving();
   try {
     return await pickPhoto(source);
   } finally {

@@ -1,5 +1,6 @@
 import { results, runUpScore } from '../scenarios/results';
 import { setup } from '../scenarios/setup';
+import { sheetImport } from '../scenarios/sheet-import';
 import { teamSheet } from '../scenarios/team-sheet';
 import { expect, SECOND, test } from './app';
 import { scenarioUi } from './scenarios';
@@ -22,7 +23,7 @@ function formsUi(app, page) {
   };
 }
 
-for (const [name, scenario] of Object.entries({ ...setup, ...teamSheet, ...results })) {
+for (const [name, scenario] of Object.entries({ ...setup, ...teamSheet, ...sheetImport, ...results })) {
   test(name, ({ app, page }) => scenario(formsUi(app, page)));
 }
 

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import { results } from '../scenarios/results';
 import { nameTeams, setup } from '../scenarios/setup';
+import { sheetImport } from '../scenarios/sheet-import';
 import { teamSheet } from '../scenarios/team-sheet';
 import { advance, fill, openApp, SECOND, startMatch, tap } from './app';
 import { runScenarios } from './scenarios';
@@ -20,7 +21,7 @@ const forms = {
   },
 };
 
-for (const [name, scenario] of Object.entries({ ...setup, ...teamSheet, ...results })) {
+for (const [name, scenario] of Object.entries({ ...setup, ...teamSheet, ...sheetImport, ...results })) {
   runScenarios({ [name]: (ui) => scenario({ ...ui, ...forms }) });
 }
 

@@ -26,7 +26,8 @@ export function FoundRow({ row, kit, current, error, onToggle, onCorrect }: Foun
   const styles = useStyles();
   const [editing, setEditing] = useState(false);
   const { number, name, selected, doubt } = row;
-  const replaces = current && current !== name ? `Replaces ${current}` : undefined;
+  const replaces =
+    current && current !== name ? `${selected ? 'Replaces' : 'Would replace'} ${current}` : undefined;
   return (
     <View testID="scan-row" style={styles.row}>
       <Row gap={0}>
@@ -43,7 +44,7 @@ export function FoundRow({ row, kit, current, error, onToggle, onCorrect }: Foun
           </View>
           <Shirt kit={kit} size={34} number={Number(number) || undefined} />
           <Column grow gap={2}>
-            <Txt variant="button" tone={selected ? 'ink' : 'soft'} lines={2}>
+            <Txt variant="button" tone={selected ? 'ink' : 'soft'} lines={4}>
               {name}
             </Txt>
             <FieldError message={error} />
@@ -63,7 +64,7 @@ export function FoundRow({ row, kit, current, error, onToggle, onCorrect }: Foun
           testID="scan-edit"
           label={editing ? 'Done correcting' : `Correct ${number} ${name}`}
           aria-expanded={editing}
-          icon={editing ? 'chevron-up' : 'pencil-outline'}
+          icon={editing ? 'chevron-up' : 'create-outline'}
           size={20}
           onPress={() => setEditing(!editing)}
         />

@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { Row } from '@/components/ui/stack';
+import { useKeyboardUp } from '@/hooks/use-keyboard-up';
 import { themedStyles } from '@/hooks/use-theme';
 import type { PerTeam } from '@/lib/match/types';
 import type { Squad } from '@/lib/sheet/squads';
@@ -35,6 +36,8 @@ export function ImportButtons({ target: { names, team, matchId } }: { target: Im
       setSquads({ home, away }),
     );
   }, [names.home, names.away, matchId]);
+  // On a small phone the rows being typed need the room.
+  if (useKeyboardUp()) return null;
   const squad = squads[team];
   return (
     <Row gap={6} style={WRAPPED}>

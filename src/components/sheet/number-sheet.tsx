@@ -68,17 +68,34 @@ export function NumberSheet({
       note={line.name}
       onClose={onClose}
       footer={
-        <Row>
-          <Button
-            testID="remove-number"
-            preset="quiet"
-            icon="trash-outline"
-            label="Remove"
-            disabled={lines.length === 1}
-            onPress={onRemove}
+        <>
+          <Heading title="Or take a free number" />
+          <Field
+            numeric
+            testID="new-number"
+            label="New number"
+            prefix="Wears"
+            suffix="1 to 99"
+            value={typed}
+            error={refusal}
+            onSubmitEditing={change}
+            onChangeText={(text) => {
+              setTyped(text);
+              setRefusal(undefined);
+            }}
           />
-          <Button grow testID="confirm" label="Change number" onPress={change} />
-        </Row>
+          <Row>
+            <Button
+              testID="remove-number"
+              preset="quiet"
+              icon="trash-outline"
+              label="Remove"
+              disabled={lines.length === 1}
+              onPress={onRemove}
+            />
+            <Button grow testID="confirm" label="Change number" onPress={change} />
+          </Row>
+        </>
       }
     >
       <Heading title="Swap numbers with" />
@@ -87,21 +104,6 @@ export function NumberSheet({
           <SwapTile key={other.number} line={other} own={other === line} onPress={() => onSwap(other)} />
         ))}
       </TileGrid>
-      <Heading title="Or take a free number" />
-      <Field
-        numeric
-        testID="new-number"
-        label="New number"
-        prefix="Wears"
-        suffix="1 to 99"
-        value={typed}
-        error={refusal}
-        onSubmitEditing={change}
-        onChangeText={(text) => {
-          setTyped(text);
-          setRefusal(undefined);
-        }}
-      />
     </Sheet>
   );
 }

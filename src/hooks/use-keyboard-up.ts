@@ -1,0 +1,14 @@
+import { useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
+
+function subscribe(changed: () => void): () => void {
+  const listeners = [
+    Keyboard.addListener('keyboardDidShow', changed),
+    Keyboard.addListener('keyboardDidHide', changed),
+  ];
+  return () => listeners.forEach((listener) => listener.remove());
+}
+
+export function useKeyboardUp(): boolean {
+  return useSyncExternalStore(subscribe, () => Keyboard.isVisible());
+}
