@@ -32,6 +32,8 @@ module.exports = {
       ...shared,
       displayName: 'node',
       testEnvironment: 'node',
+      // Reaching a global through Jest's sandbox is slow, and the photo reader does so for every pixel.
+      sandboxInjectedGlobals: ['Math'],
       testMatch: ['**/test/{lib,store}/**/*.test.[jt]s'],
     },
     phone('ios'),
