@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { BackupCard } from '@/components/backup/backup-card';
 import { AboutCard } from '@/components/settings/about-card';
 import { DefaultsCard } from '@/components/settings/defaults-card';
 import { Screen } from '@/components/shell/screen';
@@ -35,6 +36,7 @@ export default function SettingsRoute(): ReactNode {
         />
       </Card>
       <DefaultsCard />
+      <BackupCard />
       <AboutCard />
     </Screen>
   );

@@ -55,6 +55,12 @@ export const sharing = {
     await ui.reads({ 'match-row': [/Dockers/, /Old Millians/] });
   },
 
+  async 'a match can be deleted from its summary'(ui) {
+    await playOut(ui);
+    await ui.tap('delete-match', 'confirm');
+    await ui.shows('No matches yet');
+  },
+
   async 'Settings outlive the app and start each new match'(ui) {
     await ui.startMatch();
     await ui.tap('back', 'open-settings', 'theme-dark', 'clock-down', 'duration-custom');

@@ -2,9 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DeleteMatchDialog } from '@/components/match/delete-match-dialog';
 import { IconButton } from '@/components/ui/button';
 import { Heading } from '@/components/ui/card';
-import { Dialog } from '@/components/ui/dialog';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Field } from '@/components/ui/field';
 import { SPACE } from '@/constants/tokens';
@@ -12,8 +12,6 @@ import { useToday } from '@/hooks/use-today';
 import { listingOf, type Listed } from '@/lib/history/listing';
 import type { MatchRow } from '@/lib/history/row';
 import { searchRows } from '@/lib/history/search';
-import { fullDate, resultText } from '@/lib/report/occasion';
-import { deleteMatch } from '@/store/matches';
 
 import { OpenMatch } from './open-match';
 import { ResultRow } from './result-row';
@@ -49,6 +47,7 @@ export function MatchList({ rows }: { rows: readonly MatchRow[] }): ReactNode {
   return (
     <SwipeArea>
       <FlashList
+        testID="match-list"
         data={listingOf(searchRows(results, query), today)}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
@@ -89,19 +88,7 @@ export function MatchList({ rows }: { rows: readonly MatchRow[] }): ReactNode {
         contentContainerStyle={styles.list}
         renderItem={({ item }) => <Item item={item} onDelete={setDoomed} />}
       />
-      {doomed && (
-        <Dialog
-          danger
-          title="Delete this match?"
-          message={`${resultText(doomed, doomed.score)}, ${fullDate(doomed.createdAt)}. Its log and team sheets go with it, for good.`}
-          confirmLabel="Delete"
-          onCancel={() => setDoomed(undefined)}
-          onConfirm={() => {
-            setDoomed(undefined);
-            deleteMatch(doomed.id);
-          }}
-        />
-      )}
+      {doomed && <DeleteMatchDialog row={doomed} onClose={() => setDoomed(undefined)} />}
     </SwipeArea>
   );
 }

@@ -2,6 +2,7 @@ import { Redirect, router, Stack, useFocusEffect } from 'expo-router';
 import { lazy, Suspense, useCallback, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { OvernightOffer } from '@/components/match/overnight-offer';
 import { Frame } from '@/components/shell/screen';
 import { Button, IconButton } from '@/components/ui/button';
 import { layout } from '@/components/ui/stack';
@@ -69,6 +70,7 @@ function OpenMatch({ doc }: { doc: MatchDoc }): ReactNode {
                 alwaysBounceVertical={false}
                 contentContainerStyle={[styles.pad, compact && styles.tightPad]}
               >
+                <OvernightOffer doc={doc} />
                 <Pad doc={doc} compact={compact} onOpen={setSheet} />
               </ScrollView>
               <Controls doc={doc} compact={compact} onOpen={setSheet} />
