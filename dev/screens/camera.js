@@ -1,13 +1,20 @@
-import { test } from '../../test/browser/app';
+import { expect, test } from '../../test/browser/app';
+import { audit } from './audit';
+import { scaleText } from './large-text';
 
-/** A walk through the app, in which `snap(name)` photographs the screen into build/screens. */
+/** A walk through the app, in which `snap(name)` photographs the screen into build/screens, and with AUDIT=1 checks it. */
 export function tour(name, walk) {
-  test(name, ({ app, page }, { project }) => {
+  test(name, async ({ app, page }, { project }) => {
+    const { textScale, insets } = project.metadata;
+    const cdp = await page.context().newCDPSession(page);
+    if (insets) await cdp.send('Emulation.setSafeAreaInsetsOverride', { insets });
     const pathOf = (picture) => `build/screens/${picture}.${project.name}.png`;
     async function snap(picture) {
       await page.getByRole('main').waitFor();
       await page.clock.runFor(100);
+      if (textScale) await page.evaluate(scaleText, textScale);
       await page.screenshot({ path: pathOf(picture) });
+      if (process.env.AUDIT) expect.soft(await audit(page), picture).toEqual([]);
     }
     /** Each picture's name, with the taps that lead to it from the one before. */
     async function snapEach(steps) {
