@@ -12,6 +12,8 @@ type Message = 'wanted' | 'unsaved';
 const channel = new BroadcastChannel(NAME);
 const post = (message: Message): void => channel.postMessage(message);
 
+/** Where this tab was when it stood down. The router forgets the address once its screens have gone. */
+let leftFrom = '';
 let steal: (() => void) | undefined;
 
 function claim({ onElsewhere, finishSaving }: TabListener, onGranted: () => void): void {
@@ -28,6 +30,7 @@ function claim({ onElsewhere, finishSaving }: TabListener, onGranted: () => void
   function leave(): void {
     if (state !== 'holding') return;
     state = 'gone';
+    leftFrom = location.pathname + location.search;
     onElsewhere('moved');
     release?.();
   }
@@ -73,7 +76,7 @@ export const tabs: Tabs = {
   takeOver(why) {
     if (why === 'waiting') steal?.();
     else if (why === 'unsaved') post('wanted');
-    // What this tab has in memory is out of date.
-    else location.reload();
+    // What this tab has in memory is out of date, so it starts afresh.
+    else location.replace(leftFrom);
   },
 };

@@ -33,6 +33,10 @@ function drive(page) {
     /** Moves the time on. Each timer fires at most once, as when a locked phone wakes. */
     advance: (ms) => page.clock.fastForward(ms),
 
+    /** Someone sets the device's clock. No time passes. */
+    setDeviceClock: async (jumpMs) =>
+      page.clock.setSystemTime((await page.evaluate(() => Date.now())) + jumpMs),
+
     /** From Home to Live Match. `choose` lists what else to tap on New Match. */
     async startMatch({ home = 'Harbour RFC', away = 'Old Millians', choose = [], kickOff = true } = {}) {
       await app.open();
