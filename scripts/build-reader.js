@@ -16,7 +16,7 @@ function write(name, text) {
 
 /** Gives the folder that holds the script twice: as a file for the web, and as a module for the phone's page. */
 module.exports = function buildReader() {
-  const [{ text }] = buildSync({
+  const [bundle] = buildSync({
     absWorkingDir: ROOT,
     entryPoints: ['src/device/reader-engine/worker.ts'],
     bundle: true,
@@ -27,6 +27,11 @@ module.exports = function buildReader() {
     // Tesseract asks for these under Node only.
     external: ['fs', 'path', 'crypto'],
   }).outputFiles;
+  // One character past ASCII would make an engine hold all 8 MB at two bytes each.
+  const text = bundle.text.replace(
+    /[^\0-~]/g,
+    (sign) => `\\u${sign.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
   mkdirSync(FOLDER, { recursive: true });
   write('engine.worker', text);
   write('source.json', JSON.stringify(text));

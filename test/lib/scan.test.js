@@ -11,6 +11,7 @@ test.each([
   ['Il Emily GiLL', '11 Emily Gill'],
   ['3, SamJones', '3. Sam Jones'],
   ['17 Kyle williams', '17 Kyle Williams'],
+  ['xavier Mccall', 'Xavier McCall'],
   ['Leo Núfiez', 'Leo Núñez'],
 ])('"%s" was printed as "%s"', (read, printed) => expect(mendReading(read)).toBe(printed));
 

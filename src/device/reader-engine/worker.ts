@@ -1,6 +1,6 @@
 import modelUrl from '@tesseract.js-data/nld/4.0.0_best_int/nld.traineddata.gz';
 
-import { greyOf, type Picture } from '@/lib/scan/picture';
+import { blankPicture, greyOf, type Picture } from '@/lib/scan/picture';
 import { readPage } from '@/lib/scan/read-page';
 
 import { LONGEST_SIDE, type ReaderNews } from '../reader-types';
@@ -23,15 +23,23 @@ async function loadPhoto(uri: string): Promise<Picture> {
   // A transparent picture is print on paper too.
   canvas.fillStyle = 'white';
   canvas.fillRect(0, 0, width, height);
-  canvas.imageSmoothingQuality = 'medium';
+  // Finer smoothing costs memory, and shows only below half size.
+  canvas.imageSmoothingQuality = scale < 0.5 ? 'medium' : 'low';
   canvas.drawImage(photo, 0, 0, width, height);
   photo.close();
-  return greyOf(canvas.getImageData(0, 0, width, height).data, width, height);
+  const picture = blankPicture(width, height);
+  // A row at a time, so that there is never a second copy in colour.
+  for (let y = 0; y < height; y++)
+    picture.pixels.set(greyOf(canvas.getImageData(0, y, width, 1).data), y * width);
+  canvas.canvas.height = 0;
+  return picture;
 }
 
 onmessage = async ({ data: uri }: MessageEvent<string>) => {
   try {
-    const [photo, readLine] = await Promise.all([loadPhoto(uri), loadModel().then(startTesseract)]);
+    // In turn, so that the full-size photo is gone before the engine takes its memory.
+    const photo = await loadPhoto(uri);
+    const readLine = await startTesseract(await loadModel());
     tell({ lines: readPage(photo, readLine, (progress) => tell({ progress })) });
   } catch (error) {
     tell({ failure: String(error) });

@@ -1,3 +1,5 @@
+const capital = (letter: string): string => letter.toUpperCase();
+
 /** Shapes that print makes alike, told apart by where they stand in a name or a number. */
 const MENDS: [RegExp, string | ((found: string) => string)][] = [
   [/Ĳ/g, 'IJ'],
@@ -15,10 +17,8 @@ const MENDS: [RegExp, string | ((found: string) => string)][] = [
   [/lll/g, 'll'],
   // A narrow space gets lost, and some capitals differ from their small letters only in size.
   [/(?<=\p{Lu}\p{Ll}{2,})(?<!Mac|Fitz|Van|Del)(?=\p{Lu}[\p{Ll}'])/gu, ' '],
-  [
-    /(?<=^\d\d?\.? )[cosuvwxz](?!an |on )(?=\p{Ll}+ \p{Lu})|(?<=\p{Lu}\p{Ll}+ )[cosuvwxz](?=\p{Ll}+$)/gu,
-    (letter) => letter.toUpperCase(),
-  ],
+  [/(?<=^(?:\d\d?\.? )?)[cosuvwxz](?!an |on )(?=\p{Ll}+ \p{Lu})/gu, capital],
+  [/(?<=\p{Lu}\p{Ll}+ )[cosuvwxz](?=\p{Ll}+$)|(?<=\bMc|\bO')[cosuvwxz]/gu, capital],
   // The model has no ñ.
   [/(?<=[áú])[fî]i?(?=e[sz])/g, 'ñ'],
   [/0(?='\p{Lu})|(?<=^|\D )0(?=\p{Ll}{2})/gu, 'O'],

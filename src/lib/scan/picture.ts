@@ -35,11 +35,11 @@ export function drawPicture(width: number, height: number, shade: (x: number, y:
   return picture;
 }
 
-export function greyOf(rgba: ArrayLike<number>, width: number, height: number): Picture {
-  return drawPicture(width, height, (x, y) => {
-    const at = 4 * (y * width + x);
-    return 0.3 * rgba[at]! + 0.59 * rgba[at + 1]! + 0.11 * rgba[at + 2]!;
-  });
+export function greyOf(rgba: Uint8ClampedArray): Uint8ClampedArray {
+  const shades = new Uint8ClampedArray(rgba.length / 4);
+  for (let at = 0; at < rgba.length; at += 4)
+    shades[at / 4] = 0.3 * rgba[at]! + 0.59 * rgba[at + 1]! + 0.11 * rgba[at + 2]!;
+  return shades;
 }
 
 /** The shade between pixels. Past an edge, it is the edge's. */

@@ -27,7 +27,7 @@ const SCALES = [
 /** Follows text that the engine is unsure of. It is Unicode's own sign for an unknown character. */
 const UNSURE_SIGN = '\uFFFD';
 
-/** Reads until one reading is sure or two agree. Failing that, the likeliest stands. */
+/** A first reading stands if it is sure, and otherwise two must agree. Failing that, the likeliest stands. */
 function readPhrase(page: Picture, phrase: Box, readLine: LineReader, scales = SCALES): Reading {
   const readings: Reading[] = [{ text: '', confidence: 0 }];
   for (const scale of scales) {
@@ -35,8 +35,9 @@ function readPhrase(page: Picture, phrase: Box, readLine: LineReader, scales = S
     const { text: raw, confidence } = readLine(line);
     const text = mendReading(raw);
     if (!text) continue;
-    if (confidence >= SURE || (confidence >= UNSURE && readings.some((other) => other.text === text)))
-      return { text, confidence: SURE };
+    const agrees = readings.some((other) => other.text === text);
+    if (scale === scales[0] ? confidence >= SURE : agrees && confidence >= UNSURE)
+      return { text, confidence };
     readings.push({ text, confidence });
   }
   return readings.reduce((best, reading) => (reading.confidence >= best.confidence ? reading : best));
