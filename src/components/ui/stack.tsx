@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
+import { memoByValue } from '@/lib/memo';
 
 interface StackProps extends ViewProps {
   gap?: number;
@@ -15,10 +16,12 @@ export const layout = StyleSheet.create({
   centre: { alignItems: 'center', justifyContent: 'center' },
 });
 
+const gapStyle = memoByValue((gap: number) => StyleSheet.create({ stack: { gap } }).stack);
+
 export function Row({ gap = SPACE.sm, grow, style, ...rest }: StackProps): ReactNode {
-  return <View style={[layout.row, grow && layout.grow, { gap }, style]} {...rest} />;
+  return <View style={[layout.row, grow && layout.grow, gapStyle(gap), style]} {...rest} />;
 }
 
 export function Column({ gap = SPACE.sm, grow, style, ...rest }: StackProps): ReactNode {
-  return <View style={[grow && layout.grow, { gap }, style]} {...rest} />;
+  return <View style={[grow && layout.grow, gapStyle(gap), style]} {...rest} />;
 }

@@ -3,9 +3,10 @@ import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { FONTS, MAX_FONT_SCALE, type ColorName } from '@/constants/tokens';
 import { useColors } from '@/hooks/use-theme';
+import { memoByValue } from '@/lib/memo';
 
-/** The display face at any size. Its glyphs lean past their boxes, so each side has a little room. */
-export function displayStyle(size: number): TextStyle {
+/** The display face's glyphs lean past their boxes, so each side has a little room. */
+function display(size: number): TextStyle {
   return {
     fontFamily: FONTS.display,
     fontSize: size,
@@ -15,15 +16,21 @@ export function displayStyle(size: number): TextStyle {
   };
 }
 
+// A browser reuses a style that is in a sheet, but works an inline one out again at every draw.
+export const displayStyle = memoByValue(
+  (size: number): TextStyle => StyleSheet.create({ text: display(size) }).text,
+);
+const inkStyle = memoByValue((color: string) => StyleSheet.create({ text: { color } }).text);
+
 const variants = StyleSheet.create({
   /** Screen and sheet titles. */
-  title: { ...displayStyle(21), textTransform: 'uppercase' },
+  title: { ...display(21), textTransform: 'uppercase' },
   /** Team names. */
-  name: { ...displayStyle(18), textTransform: 'uppercase' },
+  name: { ...display(18), textTransform: 'uppercase' },
   /** Card and section headings. */
-  heading: { ...displayStyle(15), textTransform: 'uppercase', letterSpacing: 0.9 },
+  heading: { ...display(15), textTransform: 'uppercase', letterSpacing: 0.9 },
   /** Counts, minutes and shirt numbers. */
-  figure: displayStyle(22),
+  figure: display(22),
   button: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 20 },
   strong: { fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 18 },
   body: { fontFamily: FONTS.medium, fontSize: 14, lineHeight: 18 },
@@ -37,7 +44,7 @@ export interface TxtProps extends TextProps {
   tone?: ColorName;
   /** A kit or signal colour, in place of `tone`. */
   color?: string;
-  align?: TextStyle['textAlign'];
+  align?: 'left' | 'center' | 'right';
   /** Ends in an ellipsis after this many lines. */
   lines?: number;
 }
@@ -58,7 +65,8 @@ export function Txt({
       numberOfLines={lines}
       style={[
         variants[variant],
-        { color: color ?? colors[tone], textAlign: align },
+        inkStyle(color ?? colors[tone]),
+        align && styles[align],
         lines ? styles.cut : undefined,
         style,
       ]}
@@ -67,4 +75,9 @@ export function Txt({
   );
 }
 
-const styles = StyleSheet.create({ cut: { flexShrink: 1, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  cut: { flexShrink: 1, maxWidth: '100%' },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

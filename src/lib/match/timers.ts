@@ -16,18 +16,21 @@ function stateOf(spell: Spell, leftMs: number, clockRunning: boolean): TimerStat
 }
 
 /** Every timer of the match at one instant: the only place where their time is worked out. */
-export function timersAt(doc: MatchDoc, now: number): LiveTimer[] {
+export function timersAt(doc: MatchDoc, now: number, leaveOut?: TimerState): LiveTimer[] {
   const played = playedSoFarMs(doc, now);
-  return spellsOf(doc).map((spell) => {
+  const timers: LiveTimer[] = [];
+  for (const spell of spellsOf(doc)) {
     const leftMs = spell.dueMs - (spell.realTime ? now : played);
-    return { ...spell, leftMs, state: stateOf(spell, leftMs, doc.match.clockRunning) };
-  });
+    const state = stateOf(spell, leftMs, doc.match.clockRunning);
+    if (state !== leaveOut) timers.push({ ...spell, leftMs, state });
+  }
+  return timers;
 }
 
 /** The timers that have a chip. */
 export function activeTimers(doc: MatchDoc, now: number): LiveTimer[] {
   if (doc.match.status === 'finished') return [];
-  return timersAt(doc, now).filter((timer) => timer.state !== 'cleared');
+  return timersAt(doc, now, 'cleared');
 }
 
 export function storedTimers(doc: MatchDoc, now: number): Timer[] {
