@@ -48,7 +48,15 @@ const readsTime = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['.expo', 'build', 'coverage', 'dist', 'playwright-report', 'test-results', 'expo-env.d.ts']),
+  globalIgnores([
+    '.expo',
+    'build',
+    'coverage',
+    '**/dist',
+    'playwright-report',
+    'test-results',
+    'expo-env.d.ts',
+  ]),
   expo,
   { settings: { 'import/resolver': { typescript: true } } },
   {
@@ -77,11 +85,7 @@ module.exports = defineConfig([
   {
     ignores: ['src/**'],
     languageOptions: { globals: globals.node },
-    rules: { 'expo/no-env-var-destructuring': 'off' },
+    rules: { 'expo/no-env-var-destructuring': 'off', 'import/no-named-as-default-member': 'off' },
   },
-  {
-    files: ['test/**'],
-    languageOptions: { globals: globals.jest },
-    rules: { 'import/no-named-as-default-member': 'off' },
-  },
+  { files: ['test/**'], languageOptions: { globals: globals.jest } },
 ]);
