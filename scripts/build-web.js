@@ -11,10 +11,23 @@ const expo = require('./expo');
 const READER_ENDING = '.worker';
 const READER_SCRIPT = 'sw-reader.js';
 
-async function writeReaderScript(folder) {
-  const urls = (await readdir(folder, { recursive: true }))
-    .filter((path) => path.endsWith(READER_ENDING))
+async function urlsOf(folder, ending) {
+  return (await readdir(folder, { recursive: true }))
+    .filter((path) => path.endsWith(ending))
     .map((path) => `/${path.replaceAll(sep, '/')}`);
+}
+
+/** The first screen waits for the fonts, so they load beside the script and not after it. */
+async function preloadFonts(folder) {
+  const page = join(folder, 'index.html');
+  const links = (await urlsOf(folder, '.ttf')).map(
+    (url) => `<link rel="preload" as="font" href="${url}" crossorigin />`,
+  );
+  await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${links.join('')}</head>`));
+}
+
+async function writeReaderScript(folder) {
+  const urls = await urlsOf(folder, READER_ENDING);
   const source = await readFile(require.resolve(`./${READER_SCRIPT}`), 'utf8');
   await writeFile(join(folder, READER_SCRIPT), `const READER_FILES = ${JSON.stringify(urls)};\n${source}`);
 }
@@ -23,6 +36,7 @@ async function buildWeb(args) {
   const options = { 'output-dir': { type: 'string', default: 'dist' } };
   const folder = parseArgs({ args, options, strict: false }).values['output-dir'];
   expo(['export', '--platform', 'web', ...args]);
+  await preloadFonts(folder);
   await writeReaderScript(folder);
 
   const { count, size, warnings } = await generateSW({

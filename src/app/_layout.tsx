@@ -8,6 +8,7 @@ import { Stack, useGlobalSearchParams, type ErrorBoundaryProps } from 'expo-rout
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
+import { preloadLater } from '@/components/later/later';
 import { ResumeScan } from '@/components/scan/resume-scan';
 import { AppTheme } from '@/components/shell/app-theme';
 import { CrashScreen } from '@/components/shell/crash-screen';
@@ -36,7 +37,7 @@ export function ErrorBoundary(props: ErrorBoundaryProps): ReactNode {
 
 function Screens(): ReactNode {
   useClockWatch();
-  useEffect(() => void finishLaunch(), []);
+  useEffect(() => void finishLaunch().then(preloadLater), []);
   return (
     <>
       <Stack

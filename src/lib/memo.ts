@@ -19,3 +19,27 @@ export function memoByValue<Key, Value>(
 export function memoByRef<Key extends object, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   return memoByValue(compute, new WeakMap<Key, Value>());
 }
+
+const UNSETTLED = 16;
+
+/**
+ * As `memoByRef`, for a sum over a list that mostly changes at its end: only the last few items are added up
+ * again. `add` must leave `sum` as it is.
+ */
+export function memoSum<Item, Sum>(
+  none: Sum,
+  add: (sum: Sum, items: readonly Item[]) => Sum,
+): (items: readonly Item[]) => Sum {
+  let settled: readonly Item[] = [];
+  let sum = none;
+  return memoByRef((items) => {
+    if (
+      items.length > settled.length + 4 * UNSETTLED ||
+      settled.some((item, index) => item !== items[index])
+    ) {
+      settled = items.slice(0, -UNSETTLED);
+      sum = add(none, settled);
+    }
+    return add(sum, items.slice(settled.length));
+  });
+}

@@ -36,8 +36,8 @@ export interface Pad {
 const FRESH: Pad = { team: 'home' };
 const usePads = create<Record<string, Pad>>(() => ({}));
 
-export function usePad<Value>(id: string, select: (pad: Pad) => Value): Value {
-  return usePads((pads) => select(pads[id] ?? FRESH));
+export function usePad(id: string): Pad {
+  return usePads((pads) => pads[id] ?? FRESH);
 }
 
 function padOf(id: string): Pad {

@@ -60,7 +60,7 @@ export const sheetImport = {
   async 'a list with no numbers, or too large, says so and keeps what was typed'(ui) {
     await nameTeams(ui);
     await ui.tap('team-sheets');
-    await paste(ui, '10 Sam Jones\n'.repeat(9000));
+    await paste(ui, '10 Sam Jones, '.repeat(9000));
     await ui.reads({ 'scan-problem': /100 KB/, 'scan-row': [] });
     await ui.fill('paste-text', 'See you at 12:45');
     await ui.tap('confirm');

@@ -1,16 +1,18 @@
 import { Redirect, router, Stack, useFocusEffect } from 'expo-router';
-import { lazy, Suspense, useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { later } from '@/components/later/later';
 import { OvernightOffer } from '@/components/match/overnight-offer';
 import { Frame } from '@/components/shell/screen';
 import { Button, IconButton } from '@/components/ui/button';
 import { layout } from '@/components/ui/stack';
 import { SPACE } from '@/constants/tokens';
 import { usePadSize } from '@/hooks/use-pad-size';
+import { useScoreFirst } from '@/hooks/use-score-first';
 import { themedStyles } from '@/hooks/use-theme';
 import type { MatchDoc } from '@/lib/match/types';
-import { clearPrompt } from '@/store/pad';
+import { clearPrompt, type Pad as PadState } from '@/store/pad';
 
 import { Controls } from './controls';
 import { LiveSheets, type LiveSheet } from './live-sheets';
@@ -20,10 +22,9 @@ import { Pad } from './pad';
 import { PocketLock } from './pocket-lock';
 import { Scoreboard } from './scoreboard';
 
-// Only a tablet shows it here, so a phone does not wait for it.
-const SideLog = lazy(() => import('./side-log'));
+const SideLog = later('SideLog');
 
-function OpenMatch({ doc }: { doc: MatchDoc }): ReactNode {
+function OpenMatch({ doc, pad }: { doc: MatchDoc; pad: PadState }): ReactNode {
   const styles = useStyles();
   const { compact, wide } = usePadSize();
   const [sheet, setSheet] = useState<LiveSheet>();
@@ -32,7 +33,7 @@ function OpenMatch({ doc }: { doc: MatchDoc }): ReactNode {
   useFocusEffect(useCallback(() => () => clearPrompt(id), [id]));
   return (
     <Frame
-      title={locked ? 'Locked' : <LiveTitle doc={doc} />}
+      title={locked ? 'Locked' : <LiveTitle doc={doc} nudgedPause={pad.nudgedPause} />}
       back={locked ? false : '/'}
       left={
         !locked && (
@@ -71,7 +72,7 @@ function OpenMatch({ doc }: { doc: MatchDoc }): ReactNode {
                 contentContainerStyle={[styles.pad, compact && styles.tightPad]}
               >
                 <OvernightOffer doc={doc} />
-                <Pad doc={doc} compact={compact} onOpen={setSheet} />
+                <Pad doc={doc} team={pad.team} prompt={pad.prompt} compact={compact} onOpen={setSheet} />
               </ScrollView>
               <Controls doc={doc} compact={compact} onOpen={setSheet} />
             </>
@@ -79,13 +80,11 @@ function OpenMatch({ doc }: { doc: MatchDoc }): ReactNode {
         </View>
         {wide && (
           <View style={[styles.log, locked && styles.untouchable]}>
-            <Suspense>
-              <SideLog doc={doc} />
-            </Suspense>
+            <SideLog doc={doc} />
           </View>
         )}
       </View>
-      {sheet && <LiveSheets doc={doc} sheet={sheet} onOpen={setSheet} />}
+      {sheet && <LiveSheets doc={doc} team={pad.team} sheet={sheet} onOpen={setSheet} />}
     </Frame>
   );
 }
@@ -94,11 +93,12 @@ function OpenMatch({ doc }: { doc: MatchDoc }): ReactNode {
 const NO_SWIPE = { gestureEnabled: false };
 
 export function LiveScreen({ doc }: { doc: MatchDoc }): ReactNode {
+  const shown = useScoreFirst(doc);
   if (doc.match.status === 'finished') return <Redirect href={`/match/${doc.match.id}/summary`} />;
   return (
     <>
       <Stack.Screen options={NO_SWIPE} />
-      <OpenMatch doc={doc} />
+      <OpenMatch {...shown} />
     </>
   );
 }

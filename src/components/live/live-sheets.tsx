@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react';
 
+import { later } from '@/components/later/later';
 import { NumberPicker } from '@/components/match/number-picker';
-import { SubSheet } from '@/components/subs/sub-sheet';
 import { Dialog } from '@/components/ui/dialog';
 import { useOpenedAt } from '@/hooks/use-opened-at';
 import { periodLeftMs } from '@/lib/match/clock';
 import { abandonMatch, cancelPeriodStart, endPeriod } from '@/lib/match/period-commands';
 import { PERIOD_NAMES } from '@/lib/match/periods';
-import type { Command, Match, MatchDoc } from '@/lib/match/types';
+import type { Command, Match, MatchDoc, Team } from '@/lib/match/types';
 import { countdownText } from '@/lib/time';
-import { changePeriod, pressNumber, showLogged, usePad } from '@/store/pad';
+import { changePeriod, pressNumber, showLogged } from '@/store/pad';
 
 import { ClockSheet } from './clock-sheet';
 import { MatchMenu } from './match-menu';
+
+const SubSheet = later('SubSheet');
 
 export type LiveSheet = 'sub' | 'number' | 'clock' | 'menu' | 'end' | 'unstart' | 'abandon' | 'lock';
 export type OpenSheet = (sheet: LiveSheet | undefined) => void;
@@ -40,15 +42,16 @@ function EndDialog({
 /** Whatever is open over the pad. */
 export function LiveSheets({
   doc,
+  team,
   sheet,
   onOpen,
 }: {
   doc: MatchDoc;
+  team: Team;
   sheet: LiveSheet;
   onOpen: OpenSheet;
 }): ReactNode {
   const { id } = doc.match;
-  const team = usePad(id, (pad) => pad.team);
   const close = (): void => onOpen(undefined);
   const closeThen = (command: Command) => (): void => {
     close();

@@ -16,7 +16,7 @@ import { cancelPeriodStart, resumePeriod } from '@/lib/match/period-commands';
 import { PERIOD_LABELS } from '@/lib/match/periods';
 import type { MatchDoc } from '@/lib/match/types';
 import { MINUTE } from '@/lib/time';
-import { changeClock, changePeriod, usePad } from '@/store/pad';
+import { changeClock, changePeriod } from '@/store/pad';
 
 function justRestarted({ match }: MatchDoc, now: number): boolean {
   return match.status === 'live' && match.period !== 'h1' && elapsedMs(match, now) < MINUTE;
@@ -42,9 +42,14 @@ function Nudge({ id }: { id: string }): ReactNode {
 }
 
 /** The venue, unless there is a slip to mend. Mending sits up here, where no stray second tap lands. */
-export function LiveTitle({ doc }: { doc: MatchDoc }): ReactNode {
+export function LiveTitle({
+  doc,
+  nudgedPause,
+}: {
+  doc: MatchDoc;
+  nudgedPause: string | undefined;
+}): ReactNode {
   const { id, status, period, abandoned, venue, format, clockStoppedAt } = doc.match;
-  const nudgedPause = usePad(id, (pad) => pad.nudgedPause);
   const restarted = justRestarted(doc, useNow(doc, justRestarted));
   const ended = status !== 'live' && status !== 'setup';
   if (!ended && clockStoppedAt && nudgedPause === clockStoppedAt) return <Nudge id={id} />;

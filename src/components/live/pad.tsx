@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { eventById } from '@/lib/match/document';
 import { tallyOf } from '@/lib/match/tally';
-import type { MatchDoc } from '@/lib/match/types';
+import type { MatchDoc, Team } from '@/lib/match/types';
 import { teamKit } from '@/lib/match/wording';
-import { usePad } from '@/store/pad';
+import type { Prompt } from '@/store/pad';
 
 import { CardKeys, ScoreKeys } from './action-keys';
 import { JerseyGrid } from './jersey-grid';
@@ -16,16 +16,18 @@ import { StatKeys } from './stat-keys';
 /** Everything that scores for the chosen team. Its parts take plain values, so a tap redraws few of them. */
 export function Pad({
   doc,
+  team,
+  prompt,
   compact,
   onOpen,
 }: {
   doc: MatchDoc;
+  team: Team;
+  prompt: Prompt | undefined;
   compact: boolean;
   onOpen: OpenSheet;
 }): ReactNode {
   const { id, rules, format, homeName, awayName, homeKit, awayKit } = doc.match;
-  const team = usePad(id, (pad) => pad.team);
-  const prompt = usePad(id, (pad) => pad.prompt);
   const waiting = prompt?.kind === 'asking' ? eventById(doc, prompt.eventId)?.type : undefined;
   return (
     <>

@@ -8,19 +8,22 @@ import { SPACE, type KitId } from '@/constants/tokens';
 import { themedStyles, useKit } from '@/hooks/use-theme';
 import { scoreOf } from '@/lib/match/score';
 import type { MatchDoc, Team } from '@/lib/match/types';
+import { useMatches } from '@/store/matches';
 
 import type { OpenSheet } from './live-sheets';
 import { MatchClock } from './match-clock';
 
 interface SideProps {
+  id: string;
   team: Team;
   name: string;
   kit: KitId;
-  points: number;
   compact: boolean;
 }
 
-function Side({ team, name, kit, points, compact }: SideProps): ReactNode {
+function Side({ id, team, name, kit, compact }: SideProps): ReactNode {
+  // From the store, since the screen's own copy of the match follows a new score.
+  const points = useMatches(({ docs }) => (docs[id] ? scoreOf(docs[id])[team] : 0));
   return (
     <View style={[layout.grow, useStyles().side]}>
       <ScoreTile
@@ -48,13 +51,12 @@ export function Scoreboard({
   onOpen: OpenSheet;
 }): ReactNode {
   const styles = useStyles();
-  const { homeName, homeKit, awayName, awayKit } = doc.match;
-  const { home, away } = scoreOf(doc);
+  const { id, homeName, homeKit, awayName, awayKit } = doc.match;
   return (
     <View style={[layout.row, styles.board, compact && styles.tight]}>
-      <Side team="home" name={homeName} kit={homeKit} points={home} compact={compact} />
+      <Side id={id} team="home" name={homeName} kit={homeKit} compact={compact} />
       <MatchClock doc={doc} compact={compact} onPress={() => onOpen('clock')} />
-      <Side team="away" name={awayName} kit={awayKit} points={away} compact={compact} />
+      <Side id={id} team="away" name={awayName} kit={awayKit} compact={compact} />
     </View>
   );
 }

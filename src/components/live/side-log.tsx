@@ -7,7 +7,7 @@ import { SPACE } from '@/constants/tokens';
 import type { MatchDoc } from '@/lib/match/types';
 
 /** The log beside the pad. It follows a moment later, so that it never holds up a tap. */
-export default function SideLog({ doc }: { doc: MatchDoc }): ReactNode {
+export function SideLog({ doc }: { doc: MatchDoc }): ReactNode {
   return (
     <Column grow style={styles.margin}>
       <LogList doc={useDeferredValue(doc)} />

@@ -30,7 +30,7 @@ const VIEWS = [
 const FIGURES = ['Won', 'Drawn', 'Lost', 'For', 'Against'] as const;
 const NO_ANCHOR = { disabled: true };
 /** Far enough to hold a whole squad, so that a screen reader or a search finds every player. */
-const DRAW_DISTANCE = 2000;
+const DRAW_DISTANCE = 1000;
 
 interface ClubSeasonProps {
   club: Club;
@@ -43,6 +43,7 @@ export function ClubSeason({ club, clubs, onChoose }: ClubSeasonProps): ReactNod
   const [span, setSpan] = useState(() => usualSpans(club)[0] as Span);
   const [view, setView] = useState<'players' | 'results'>('players');
   const [order, setOrder] = useState<Total>('Points');
+  const [laidOut, setLaidOut] = useState(0);
   const fixtures = fixturesIn(club.fixtures, span);
   const season = useSeasonPlayers(fixtures);
   const record = recordOf(fixtures);
@@ -72,8 +73,9 @@ export function ClubSeason({ club, clubs, onChoose }: ClubSeasonProps): ReactNod
       }
     >
       <FlashList
-        // A list that starts empty draws only one screen of the rows that arrive later.
-        key={String(items.length > 0)}
+        // FlashList draws past the first screen only when it is next drawn.
+        onCommitLayoutEffect={() => setLaidOut(items.length)}
+        extraData={laidOut}
         data={items}
         drawDistance={DRAW_DISTANCE}
         getItemType={(item) => (item === 'head' ? item : view)}

@@ -11,14 +11,18 @@ import { px } from './card-size';
 
 const CHART_COLORS = { home: POSTER.text, away: POSTER.accent, rule: POSTER.soft, label: POSTER.soft };
 
+const SMALLEST = 10;
+
 interface Fit {
   size: number;
   chart: boolean;
 }
 
 /** The type shrinks a little, then the chart gives up its room, then the type shrinks as far as it must. */
-function tighter({ size, chart }: Fit): Fit {
-  return chart && size < 28 ? { size: 36, chart: false } : { size: size * 0.92, chart };
+function tighter({ size, chart }: Fit, filled: number): Fit {
+  // Wrapped text takes room by the square of its size.
+  const smaller = Math.max(SMALLEST, size * Math.min(0.92, Math.sqrt(1 / filled)));
+  return chart && smaller < 25 ? { size: 36, chart: false } : { size: smaller, chart };
 }
 
 type Measured = View & { offsetHeight?: number };
@@ -33,8 +37,8 @@ export function CardBody({
   const room = useRef<Measured>(null);
   const content = useRef<Measured>(null);
   useLayoutEffect(() => {
-    const spills = (content.current?.offsetHeight ?? 0) > (room.current?.offsetHeight ?? 0);
-    if (spills && fit.size > 10) setFit(tighter(fit));
+    const filled = (content.current?.offsetHeight ?? 0) / (room.current?.offsetHeight || 1);
+    if (filled > 1 && fit.size > SMALLEST) setFit(tighter(fit, filled));
   }, [fit]);
   const size = px(fit.size);
   return (

@@ -1,11 +1,10 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 
-import { lapsedTimers } from '@/hooks/use-field';
 import { useNow } from '@/hooks/use-now';
 import { useOpenMatches } from '@/hooks/use-open-matches';
 import { useScreenAwake } from '@/hooks/use-screen-awake';
 import { timerSpoken } from '@/lib/match/timer-wording';
-import { activeTimers } from '@/lib/match/timers';
+import { activeTimers, lapsedTimers } from '@/lib/match/timers';
 import type { MatchDoc } from '@/lib/match/types';
 import { giveFeedback } from '@/store/feedback';
 

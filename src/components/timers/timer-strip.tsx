@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { SubSheet } from '@/components/subs/sub-sheet';
+import { later } from '@/components/later/later';
 import { Enter } from '@/components/ui/motion';
 import { TARGET } from '@/constants/tokens';
 import type { LiveTimer } from '@/lib/match/timers';
@@ -11,6 +11,8 @@ import { answerReturned } from '@/store/timer-actions';
 import { OutcomeChip } from './outcome-chip';
 import { TimerChip, type ChipRoom } from './timer-chip';
 import { TimerSheet } from './timer-sheet';
+
+const SubSheet = later('SubSheet');
 
 function needsOutcome({ state, kind }: LiveTimer): boolean {
   return state === 'expired' && (kind === 'hia' || kind === 'blood');

@@ -1,7 +1,7 @@
 import { memoByRef } from '../memo';
 import { clamp } from '../numbers';
 import { countdownText, SECOND, spanText } from '../time';
-import { isPeriodEnd } from './event-types';
+import { isPeriodEnd, stoppagesIn } from './event-types';
 import { momentText, periodLengthMs, periodsUpTo } from './periods';
 import { PERIODS, type Match, type MatchDoc, type MatchEvent, type Moment, type Period } from './types';
 
@@ -51,7 +51,7 @@ export function clockFace(match: Match, clockMs: number): ClockFace {
 
 const endedLengths = memoByRef((events: readonly MatchEvent[]) => {
   const lengths: Partial<Record<Period, number>> = {};
-  for (const event of events) if (isPeriodEnd(event)) lengths[event.period] = event.clockMs;
+  for (const event of stoppagesIn(events)) if (isPeriodEnd(event)) lengths[event.period] = event.clockMs;
   return lengths;
 });
 

@@ -25,16 +25,19 @@ export function withMatch(doc: MatchDoc, changes: Partial<Match>): MatchDoc {
   return { ...doc, match: { ...doc.match, ...changes } };
 }
 
+function placed(log: MatchEvent[], added: readonly MatchEvent[]): MatchEvent[] {
+  // Nearly every change is to the newest event, so the search starts there.
+  for (const event of added)
+    log.splice(log.findLastIndex((other) => compareEvents(other, event) < 0) + 1, 0, event);
+  return log;
+}
+
 /** Puts these events in the log, each in place of the one with its id. */
 export function withEvents(doc: MatchDoc, changed: readonly MatchEvent[]): MatchDoc {
   if (changed.length === 0) return doc;
   const ids = new Set(changed.map((event) => event.id));
-  const events = doc.events.filter((event) => !ids.has(event.id));
-  for (const event of changed) {
-    // Nearly every change is to the newest event, so the search starts there.
-    events.splice(events.findLastIndex((other) => compareEvents(other, event) < 0) + 1, 0, event);
-  }
-  return { ...doc, events };
+  const others = doc.events.filter((event) => !ids.has(event.id));
+  return { ...doc, events: placed(others, changed) };
 }
 
 export function withoutEvents(doc: MatchDoc, unwanted: (event: MatchEvent) => boolean): MatchDoc {
@@ -51,7 +54,7 @@ export type NewEvent = Omit<MatchEvent, 'id' | 'matchId' | 'seq' | 'createdAt'>;
 export function withNewEvent(doc: MatchDoc, fields: NewEvent, now: number): MatchDoc {
   const { id: matchId, nextSeq: seq } = doc.match;
   const event = { id: eventIdOf(matchId, seq), matchId, seq, ...fields, createdAt: isoOf(now) };
-  return withEvents(withMatch(doc, { nextSeq: seq + 1 }), [event]);
+  return { ...withMatch(doc, { nextSeq: seq + 1 }), events: placed([...doc.events], [event]) };
 }
 
 /** The event that the last command logged. */

@@ -80,11 +80,11 @@ export function editEvent(id: string, edit: EventEdit): Command {
 
 /** Removes events, with the returns that ended their timers. Automatic events stay. */
 export function removeEvents(ids: readonly string[]): Command {
-  const unwanted = new Set<string | undefined>(ids);
+  const unwanted: readonly (string | undefined)[] = ids;
   return (doc) =>
     withoutEvents(
       doc,
-      (event) => isTeamEvent(event) && (unwanted.has(event.id) || unwanted.has(event.endsEventId)),
+      (event) => isTeamEvent(event) && (unwanted.includes(event.id) || unwanted.includes(event.endsEventId)),
     );
 }
 

@@ -1,5 +1,6 @@
 import type { Rules, ScoreType } from '@/constants/formats';
 
+import { memoSum } from '../memo';
 import type { EventType, MatchEvent, Team } from './types';
 
 export type EventGroup = 'score' | 'card' | 'sub' | 'stat' | 'period';
@@ -74,6 +75,11 @@ export function isPeriodEnd(event: MatchEvent): boolean {
 export function isScore(type: EventType): type is ScoreType {
   return EVENT_KINDS[type].group === 'score';
 }
+
+/** Everything but scores and stats: the few events that bear on the clock, the timers and who is on the field. */
+export const stoppagesIn = memoSum([], (before: readonly MatchEvent[], events: readonly MatchEvent[]) =>
+  before.concat(events.filter(({ type }) => !isScore(type) && EVENT_KINDS[type].group !== 'stat')),
+);
 
 /** Whether the event shows "#?". */
 export function isUnassigned(event: MatchEvent): boolean {

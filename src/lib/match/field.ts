@@ -1,6 +1,6 @@
 import { memoByRef } from '../memo';
 import { playedSoFarMs, playedWithinMs } from './clock';
-import type { TeamEvent } from './event-types';
+import { stoppagesIn, type TeamEvent } from './event-types';
 import { perTeam, sheetsOf, startersOf } from './sheets';
 import { spellsOf, type Spell } from './spells';
 import { tallyOf } from './tally';
@@ -90,7 +90,7 @@ export const careersOf = memoByRef((doc: MatchDoc) => {
   for (const spell of spellsOf(doc)) {
     if (spell.kind === 'sinBin' || spell.kind === 'hia') keepOff(spell.event, absenceOf(doc, spell));
   }
-  for (const event of doc.events) {
+  for (const event of stoppagesIn(doc.events)) {
     if (!event.team) continue;
     if (event.type === 'sub') substitute(teams[event.team].players, event, playedWithinMs(doc, event));
     // Pushed after every spell, so that a red card outranks them.

@@ -4,7 +4,7 @@ import { memoByRef } from '../memo';
 import { MINUTE } from '../time';
 import { playedMs } from './clock';
 import { compareEvents } from './document';
-import { isTeamEvent, type TeamEvent } from './event-types';
+import { isTeamEvent, stoppagesIn, type TeamEvent } from './event-types';
 import type { EventType, MatchDoc, MatchEvent, TimerKind } from './types';
 
 const BLOOD_MS = 15 * MINUTE;
@@ -83,7 +83,7 @@ export const spellsOf = memoByRef((doc: MatchDoc): readonly Spell[] => {
   };
   const linked: [string, MatchEvent, boolean][] = [];
 
-  for (const event of doc.events) {
+  for (const event of stoppagesIn(doc.events)) {
     if (!isTeamEvent(event)) continue;
     const team = byPlayer[event.team];
     const ending = ENDINGS[event.type];

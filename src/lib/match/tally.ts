@@ -1,6 +1,6 @@
-import { memoByRef } from '../memo';
+import { memoSum } from '../memo';
 import { perTeam } from './sheets';
-import type { EventType, MatchDoc, MatchEvent, PerTeam } from './types';
+import type { EventType, MatchDoc, MatchEvent, PerTeam, Team } from './types';
 
 export interface Tally {
   points: number;
@@ -19,23 +19,27 @@ function add(tally: Tally, event: MatchEvent): void {
   tally.counts[event.type] = (tally.counts[event.type] ?? 0) + 1;
 }
 
-function playerTally(team: TeamTally, number: number): Tally {
-  let tally = team.players.get(number);
-  if (!tally) team.players.set(number, (tally = { points: 0, counts: {} }));
-  return tally;
-}
+const copyOf = ({ points, counts }: Tally = EMPTY_TALLY): Tally => ({ points, counts: { ...counts } });
 
-const tallyEvents = memoByRef((events: readonly MatchEvent[]) => {
-  const teams = perTeam((): TeamTally => ({ points: 0, counts: {}, players: new Map() }));
-  for (const event of events) {
-    if (!event.team) continue;
-    const team = teams[event.team];
-    add(team, event);
-    if (event.playerNumber !== undefined) add(playerTally(team, event.playerNumber), event);
-    if (event.numberOn !== undefined) playerTally(team, event.numberOn);
-  }
-  return teams;
-});
+const tallyEvents = memoSum(
+  perTeam((): TeamTally => ({ ...EMPTY_TALLY, players: new Map() })),
+  (before, events: readonly MatchEvent[]) => {
+    const teams = perTeam((team) => ({ ...copyOf(before[team]), players: new Map(before[team].players) }));
+    const player = (team: Team, number: number): Tally => {
+      const { players } = teams[team];
+      if (players.get(number) === before[team].players.get(number))
+        players.set(number, copyOf(players.get(number)));
+      return players.get(number) as Tally;
+    };
+    for (const event of events) {
+      if (!event.team) continue;
+      add(teams[event.team], event);
+      if (event.playerNumber !== undefined) add(player(event.team, event.playerNumber), event);
+      if (event.numberOn !== undefined) player(event.team, event.numberOn);
+    }
+    return teams;
+  },
+);
 
 /** Points and event counts, for each team and each player. */
 export function tallyOf(doc: MatchDoc): PerTeam<TeamTally> {

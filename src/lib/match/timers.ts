@@ -15,12 +15,23 @@ function stateOf(spell: Spell, leftMs: number, clockRunning: boolean): TimerStat
   return clockRunning || spell.realTime ? 'running' : 'paused';
 }
 
-/** Every timer of the match at one instant: the only place where their time is worked out. */
+/** The only place where a timer's time is worked out. */
+function leftOf(spell: Spell, played: number, now: number): number {
+  return spell.dueMs - (spell.realTime ? now : played);
+}
+
+/** Changes when a timer runs out, and at no other tick. */
+export function lapsedTimers(doc: MatchDoc, now: number): number {
+  const played = playedSoFarMs(doc, now);
+  return spellsOf(doc).filter((spell) => leftOf(spell, played, now) <= 0).length;
+}
+
+/** Every timer of the match at one instant. */
 export function timersAt(doc: MatchDoc, now: number, leaveOut?: TimerState): LiveTimer[] {
   const played = playedSoFarMs(doc, now);
   const timers: LiveTimer[] = [];
   for (const spell of spellsOf(doc)) {
-    const leftMs = spell.dueMs - (spell.realTime ? now : played);
+    const leftMs = leftOf(spell, played, now);
     const state = stateOf(spell, leftMs, doc.match.clockRunning);
     if (state !== leaveOut) timers.push({ ...spell, leftMs, state });
   }

@@ -1,7 +1,8 @@
 import { playerName, sheetsOf } from '../match/sheets';
-import type { MatchDoc, Team } from '../match/types';
+import type { MatchDoc, Player, Team } from '../match/types';
 import { surnameOf } from '../match/wording';
-import { sameName } from '../names';
+import { memoByRef } from '../memo';
+import { nameKey, sameName } from '../names';
 
 function withInitial(name: string): string {
   const surname = surnameOf(name);
@@ -10,11 +11,18 @@ function withInitial(name: string): string {
 
 const FORMS = [surnameOf, withInitial, (name: string) => name];
 
+/** For each form, how the whole sheet's names compare in it. */
+const formsOn = memoByRef((sheet: readonly Player[]) =>
+  FORMS.map((shorten) => sheet.flatMap(({ name }) => (name ? nameKey(shorten(name)) : []))),
+);
+
 /** The shortest form of a name that no team-mate shares: "Jones", "S. Jones", "Sam Jones", "Sam Jones (10)". */
 export function pressName(doc: MatchDoc, team: Team, number: number): string | undefined {
   const name = playerName(doc, team, number);
   if (!name) return undefined;
-  const others = sheetsOf(doc)[team].flatMap((row) => (row.number !== number && row.name) || []);
-  const form = FORMS.find((shorten) => !others.some((other) => sameName(shorten(other), shorten(name))));
-  return form ? form(name) : `${name} (${number})`;
+  const isOwn = (form: string, index: number): boolean => {
+    const key = nameKey(form);
+    return formsOn(sheetsOf(doc)[team])[index]?.filter((other) => other === key).length === 1;
+  };
+  return FORMS.map((shorten) => shorten(name)).find(isOwn) ?? `${name} (${number})`;
 }

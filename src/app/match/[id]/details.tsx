@@ -1,54 +1,10 @@
-import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
+import type { ReactNode } from 'react';
 
-import { ClockCard } from '@/components/setup/clock-card';
-import { RulesLine } from '@/components/setup/rules-line';
-import { TeamsCard } from '@/components/setup/teams-card';
-import { useSetupForm } from '@/components/setup/use-setup-form';
-import { VenueEntry } from '@/components/setup/venue-entry';
-import { LeaveGuard } from '@/components/shell/leave-guard';
+import { later } from '@/components/later/later';
 import { MatchRoute } from '@/components/shell/match-route';
-import { Screen } from '@/components/shell/screen';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { FORMATS } from '@/constants/formats';
-import { matchHref } from '@/hooks/navigation';
-import { sheetsOf } from '@/lib/match/sheets';
-import type { MatchDoc } from '@/lib/match/types';
-import { correctDetails, valuesOf } from '@/lib/setup/match-form';
-import { runCommand } from '@/store/matches';
 
-function Details({ doc }: { doc: MatchDoc }): ReactNode {
-  const { id, format, rules, etHalfMin } = doc.match;
-  const form = useSetupForm(valuesOf(doc.match), etHalfMin);
-  const { isDirty } = useFormState({ control: form.control });
-  const [saved, setSaved] = useState(false);
-  const save = form.handleSubmit((setup) => {
-    runCommand(id, correctDetails(setup));
-    setSaved(true);
-  });
-  return (
-    <Screen
-      title="Match details"
-      back={matchHref(id)}
-      footer={<Button grow testID="save-details" label="Save" onPress={() => void save()} />}
-    >
-      <TeamsCard
-        form={form}
-        sheets={sheetsOf(doc)}
-        onOpenSheets={() => router.navigate(`/match/${id}/sheet`)}
-      />
-      <ClockCard form={form} />
-      <VenueEntry form={form} />
-      <Card title={`${FORMATS[format].label} rules`}>
-        <RulesLine format={format} rules={rules} />
-      </Card>
-      <LeaveGuard changed={isDirty} saved={saved} back={matchHref(id)} />
-    </Screen>
-  );
-}
+const DetailsScreen = later('DetailsScreen');
 
-export default function MatchDetails(): ReactNode {
-  return <MatchRoute screen={Details} />;
+export default function DetailsRoute(): ReactNode {
+  return <MatchRoute screen={DetailsScreen} />;
 }

@@ -1,41 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { ClockText } from '@/components/match/clock-text';
-import { TeamPills } from '@/components/match/team-pills';
-import { PlayerTable } from '@/components/players/player-table';
-import { TeamFigures } from '@/components/players/team-figures';
-import { UnassignedNote } from '@/components/players/unassigned-note';
+import { later } from '@/components/later/later';
 import { MatchRoute } from '@/components/shell/match-route';
-import { Screen } from '@/components/shell/screen';
-import { Txt } from '@/components/ui/txt';
-import { SPACE } from '@/constants/tokens';
-import { matchHref } from '@/hooks/navigation';
-import type { MatchDoc, Team } from '@/lib/match/types';
-import { statusText } from '@/lib/match/wording';
 
-const INSET = { marginRight: SPACE.sm };
-
-function Players({ doc }: { doc: MatchDoc }): ReactNode {
-  const { match } = doc;
-  const [team, setTeam] = useState<Team>('home');
-  const standing =
-    match.status === 'live' ? (
-      <ClockText doc={doc} variant="name" tone={match.clockRunning ? 'live' : 'soft'} style={INSET} />
-    ) : (
-      <Txt variant="heading" tone="soft" lines={1} style={INSET}>
-        {statusText(match).long}
-      </Txt>
-    );
-  return (
-    <Screen title="Players" back={matchHref(match.id)} right={standing}>
-      <TeamPills match={match} value={team} onChange={setTeam} />
-      <TeamFigures doc={doc} team={team} />
-      <UnassignedNote doc={doc} team={team} />
-      <PlayerTable doc={doc} team={team} />
-    </Screen>
-  );
-}
+const PlayersScreen = later('PlayersScreen');
 
 export default function PlayersRoute(): ReactNode {
-  return <MatchRoute screen={Players} />;
+  return <MatchRoute screen={PlayersScreen} />;
 }

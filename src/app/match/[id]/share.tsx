@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { ShareScreen } from '@/components/share/share-screen';
+import { later } from '@/components/later/later';
 import { MatchRoute } from '@/components/shell/match-route';
+
+const ShareScreen = later('ShareScreen');
 
 export default function ShareRoute(): ReactNode {
   return <MatchRoute screen={ShareScreen} />;

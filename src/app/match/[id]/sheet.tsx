@@ -1,51 +1,10 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { ClockText } from '@/components/match/clock-text';
-import { SheetEditor } from '@/components/sheet/sheet-editor';
+import { later } from '@/components/later/later';
 import { MatchRoute } from '@/components/shell/match-route';
-import { SPACE } from '@/constants/tokens';
-import { matchHref } from '@/hooks/navigation';
-import { parseShirtNumber, setSheets, sheetsOf } from '@/lib/match/sheets';
-import type { MatchDoc, PerTeam, SheetRow } from '@/lib/match/types';
-import { runCommand } from '@/store/matches';
 
-const INSET = { marginRight: SPACE.sm };
+const MatchSheetsScreen = later('MatchSheetsScreen');
 
-function Sheets({ doc }: { doc: MatchDoc }): ReactNode {
-  const { team, number = '' } = useLocalSearchParams<{ team?: string; number?: string }>();
-  const { match } = doc;
-  const unsaved = useRef<PerTeam<SheetRow[]>>(undefined);
-  // The router cannot hold a browser's own Back for a question, so names left that way are kept.
-  useEffect(
-    () => () => {
-      if (unsaved.current) runCommand(match.id, setSheets(unsaved.current));
-    },
-    [match.id],
-  );
-  return (
-    <SheetEditor
-      setup={match}
-      matchId={match.id}
-      sheets={sheetsOf(doc)}
-      opensAt={{ team: team === 'away' ? 'away' : 'home', number: parseShirtNumber(number) }}
-      back={matchHref(match.id)}
-      right={
-        match.status === 'live' && (
-          <ClockText doc={doc} variant="name" tone={match.clockRunning ? 'live' : 'soft'} style={INSET} />
-        )
-      }
-      onUnsaved={(sheets) => {
-        unsaved.current = sheets;
-      }}
-      onSave={(sheets) => {
-        unsaved.current = undefined;
-        runCommand(match.id, setSheets(sheets));
-      }}
-    />
-  );
-}
-
-export default function MatchSheets(): ReactNode {
-  return <MatchRoute screen={Sheets} />;
+export default function MatchSheetsRoute(): ReactNode {
+  return <MatchRoute screen={MatchSheetsScreen} />;
 }
