@@ -1,7 +1,10 @@
 import { record } from '@/lib/match/event-commands';
 import { endPeriod, startPeriod } from '@/lib/match/period-commands';
 import { dismissTimer } from '@/lib/match/timer-commands';
-import { MINUTE } from '@/lib/time';
+import { TEAMS } from '@/lib/match/types';
+import { HOUR, MINUTE } from '@/lib/time';
+
+import { KICK_OFF, playMatch } from '../test/fixtures/match';
 
 // A made-up match for screenshots.
 
@@ -93,3 +96,28 @@ export const ROUT_STEPS = [
   at(30, 'away', 'penalty', 10),
   at(52, 'away', 'red', 4),
 ].sort((a, b) => a[0] - b[0]);
+
+/** Earlier results, a week apart. */
+export const PAST_MATCHES = [
+  ['Castle Vale', 'maroon', 5, 3],
+  ['Kestrels', 'orange', 4, 2],
+  ['St Brannock', 'purple', 2, 3],
+  ['Dockers', 'teal', 3, 3],
+].map(([awayName, awayKit, ...tries], index) => {
+  const game = playMatch({
+    id: `past${index}`,
+    awayName,
+    awayKit,
+    sheets: SHEETS,
+    start: KICK_OFF - (index + 1) * 7 * 24 * HOUR,
+  });
+  for (let round = 0; round < 8; round++) {
+    if (round === 4) game.run(endPeriod, startPeriod);
+    game.wait(10 * MINUTE);
+    for (const team of TEAMS.filter((_, side) => round < tries[side])) {
+      game.log(team, 'try', 15 - round - index);
+      if (round % 3) game.log(team, 'conversion', 10);
+    }
+  }
+  return game.run(endPeriod).doc;
+});

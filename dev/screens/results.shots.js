@@ -1,16 +1,23 @@
 import { endPeriod, startPeriod } from '@/lib/match/period-commands';
 import { MINUTE } from '@/lib/time';
 
-import { seedMatch } from '../../test/browser/seed';
-import { at, FULL_STEPS, LIVE_STEPS, LONG_NAMES, ROUT_STEPS, SHEETS } from '../demo-match';
+import { seedMatch, storeMatches } from '../../test/browser/seed';
+import { at, FULL_STEPS, LIVE_STEPS, LONG_NAMES, PAST_MATCHES, ROUT_STEPS, SHEETS } from '../demo-match';
 import { tour } from './camera';
 
 const DEMO = { sheets: SHEETS, setup: { venue: 'The Rec' } };
 
 tour('sharing a live match', async (camera) => {
+  await storeMatches(camera.page, PAST_MATCHES);
   await camera.app.open(await seedMatch(camera.page, LIVE_STEPS, DEMO));
   await camera.snapEach({
-    log: ['open-log', 'filter-score'],
+    log: ['open-log'],
+    'log-scores': ['filter-score'],
+    'log-edit': [camera.app.id('edit-event').first()],
+    'log-edit-type': ['event-type'],
+    'log-delete': ['cancel', 'cancel', camera.app.id('delete-event').first()],
+    'log-add': ['cancel', 'add-event'],
+    details: ['cancel', 'back', 'open-menu', 'open-details'],
     players: ['back', 'open-players'],
     player: ['player-row-10'],
     'share-text': ['cancel', 'back', 'open-share'],

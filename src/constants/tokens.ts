@@ -142,3 +142,5 @@ export const LEAN_DEG = -8;
 export const COLUMN_WIDTH = 640;
 /** The largest system text size that fixed-height parts follow. */
 export const MAX_FONT_SCALE = 1.3;
+/** For text in a bar or on a key that cannot grow with it. */
+export const SNUG_FONT_SCALE = 1.1;

@@ -1,5 +1,6 @@
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
 
 export function isoOf(epochMs: number): string {
   return new Date(epochMs).toISOString();

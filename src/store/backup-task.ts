@@ -7,6 +7,9 @@ import type { RuleSet } from '@/lib/setup/rule-sets';
 
 import type { Backup } from './backup-format';
 
+/** Drawing the bar for every match would take longer than the work. */
+const PROGRESS_STEPS = 25;
+
 export interface Preview {
   backup: Backup;
   matches: (Placing & { row: MatchRow })[];
@@ -45,8 +48,10 @@ export async function runTask(
   work: (progress: (done: number, total: number) => void) => Promise<BackupTask>,
 ): Promise<void> {
   if (useBackupTask.getState().working) return;
-  const progress = (done: number, total: number): void =>
-    useBackupTask.setState({ working: { label, share: done / total } }, true);
+  const progress = (done: number, total: number): void => {
+    if (done % Math.ceil(total / PROGRESS_STEPS) === 0)
+      useBackupTask.setState({ working: { label, share: done / total } }, true);
+  };
   progress(0, 1);
   const outcome = await work(progress).catch((error: unknown) => ({
     problem: { title, message: error instanceof Refusal ? error.message : message },

@@ -1,20 +1,16 @@
 import * as v from 'valibot';
 
 import { pendingPhoto, pickPhoto, type Photo, type PhotoSource } from '@/device/photo';
-import { setSheets } from '@/lib/match/sheets';
-import { TEAMS, type PerTeam, type SheetRow, type Team } from '@/lib/match/types';
+import { TEAMS, type Team } from '@/lib/match/types';
 
-import { openMatch, runCommand } from './matches';
 import { createRecordStore } from './record-store';
-import { sheetRowSchema } from './schemas';
 import { finishSaving } from './write-queue';
 
 /** Where the user was when the camera opened. A phone may end the app to make room for it. */
 export interface Errand {
   team: Team;
-  /** Absent for the match being set up, whose draft is saved as it is typed. */
+  /** Absent for the match being set up. */
   matchId?: string;
-  unsaved?: PerTeam<SheetRow[]>;
 }
 
 const record = createRecordStore<{ errand?: Errand }>({
@@ -25,7 +21,6 @@ const record = createRecordStore<{ errand?: Errand }>({
       v.object({
         team: v.picklist(TEAMS),
         matchId: v.optional(v.string()),
-        unsaved: v.optional(v.object(v.entriesFromList(TEAMS, v.array(sheetRowSchema)))),
       }),
     ),
   }),
@@ -45,13 +40,11 @@ export async function fetchPhoto(source: PhotoSource, errand: Errand): Promise<P
   }
 }
 
-/** At launch: keeps the names that an errand left unsaved, and gives the errand if its photo came through. */
+/** At launch: the errand that a kill cut short, if its photo came through. */
 export async function recoverErrand(): Promise<Errand | undefined> {
   await record.load();
   const { errand } = record.useRecord.getState();
   if (!errand) return undefined;
-  const { matchId, unsaved } = errand;
-  if (matchId && unsaved && (await openMatch(matchId))) runCommand(matchId, setSheets(unsaved));
   record.change(() => ({}));
   recovered = await pendingPhoto();
   return recovered && errand;

@@ -27,7 +27,7 @@ type Fields<T> = { [K in keyof Required<T>]: v.GenericSchema<unknown, T[K]> };
 
 const instant = v.pipe(v.string(), v.isoTimestamp());
 
-export const rulesSchema = v.object({
+const rulesSchema = v.object({
   points: v.object(v.entriesFromList(SCORE_TYPES, v.number())),
   longRangePoints: v.number(),
   convertPenaltyTry: v.boolean(),

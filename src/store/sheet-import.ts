@@ -125,8 +125,8 @@ export async function scanFrom(source: PhotoSource, target: ImportTarget): Promi
     useSheetImport.setState({ cameraDenied, problem: undefined });
     if (cameraDenied) return;
   }
-  const { team, matchId, unsaved } = target;
-  const photo = await fetchPhoto(source, { team, matchId, unsaved }).catch(() =>
+  const { team, matchId } = target;
+  const photo = await fetchPhoto(source, { team, matchId }).catch(() =>
     fail(
       'photo',
       new Refusal(source === 'camera' ? 'The camera gave none. Try again, or use the gallery.' : NOT_A_PHOTO),

@@ -66,6 +66,19 @@ export const teamSheet = {
     await ui.reads({ 'log-row': [/Kick-off/, /Rhys Ellis/] });
   },
 
+  async 'names typed mid-match outlive a kill before Save, unless discarded'(ui) {
+    await ui.startMatch();
+    await ui.tap('open-menu', 'team-sheets');
+    await ui.fill('sheet-name-1', 'Gethin Pryce');
+    await ui.relaunch();
+    await ui.tap('match-row', 'open-menu', 'team-sheets');
+    await ui.fill('sheet-name-2', 'Kiran Naidoo');
+    await ui.tap('back', 'confirm');
+    await ui.relaunch();
+    await ui.tap('match-row', 'open-menu', 'team-sheets');
+    await ui.holds({ 'sheet-name-1': 'Gethin Pryce', 'sheet-name-2': '' });
+  },
+
   async 'leaving asks only when something has changed'(ui) {
     await nameTeams(ui);
     await ui.tap('team-sheets', 'back', 'team-sheets');

@@ -44,13 +44,7 @@ const ScoreKey = memo(function ScoreKey({
         allowFontScaling={false}
         style={compact ? styles.smallPoints : styles.points}
       >{`+${points}`}</Txt>
-      <Txt
-        variant="captionStrong"
-        color={colors.onFill}
-        lines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.1}
-      >
+      <Txt variant="captionStrong" color={colors.onFill} lines={1} adjustsFontSizeToFit snug>
         {label}
       </Txt>
     </ActionKey>
@@ -108,7 +102,7 @@ const CardKey = memo(function CardKey({
       style={[styles.card, !compact && styles.tallCard]}
     >
       <EventIcon glyph={glyph} />
-      <Txt variant="strong" lines={1} maxFontSizeMultiplier={1.15}>
+      <Txt variant="strong" lines={1} snug>
         {word}
       </Txt>
     </ActionKey>

@@ -85,7 +85,7 @@ export function ClockSheet({ doc, onClose }: { doc: MatchDoc; onClose: () => voi
       />
       <Row gap={6}>
         {STEPS.map(([label, ms]) => (
-          <Button key={label} small grow preset="quiet" label={label} onPress={() => step(ms)} />
+          <Button key={label} small snug grow preset="quiet" label={label} onPress={() => step(ms)} />
         ))}
       </Row>
       {activeTimers(doc, openedAt).length > 0 && (

@@ -93,7 +93,7 @@ function Bar(props: BarProps): ReactNode {
         label="Log"
         onPress={() => router.push(`/match/${id}/log`)}
       />
-      <Button {...mainButton(props)} style={[styles.main, compact && styles.short]} />
+      <Button snug {...mainButton(props)} style={[styles.main, compact && styles.short]} />
       <Control
         testID="open-share"
         icon="share-outline"

@@ -33,7 +33,7 @@ function Nudge({ id }: { id: string }): ReactNode {
     >
       <Enter effect="pop" role="alert" style={[layout.row, styles.nudge]}>
         <Icon name="play" size={16} tone="inverse" />
-        <Txt variant="strong" tone="inverse" lines={1}>
+        <Txt snug variant="strong" tone="inverse" lines={1}>
           Clock is paused
         </Txt>
       </Enter>
@@ -57,6 +57,7 @@ export function LiveTitle({
     const what = abandoned ? 'match' : PERIOD_LABELS[period];
     return (
       <Button
+        snug
         testID="resume-period"
         preset="link"
         icon="return-up-back"
@@ -77,7 +78,7 @@ const useStyles = themedStyles((colors) => ({
   nudge: {
     gap: SPACE.xs,
     paddingVertical: 7,
-    paddingHorizontal: SPACE.md,
+    paddingHorizontal: 10,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.warn,
   },

@@ -18,7 +18,7 @@ import { spanText } from '@/lib/time';
 
 function Note({ text, testID }: { text: string; testID?: string }): ReactNode {
   return (
-    <Txt testID={testID} variant="caption" tone="soft" maxFontSizeMultiplier={1.1}>
+    <Txt testID={testID} variant="caption" tone="soft" snug>
       {text}
     </Txt>
   );

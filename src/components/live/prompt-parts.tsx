@@ -48,11 +48,11 @@ export function Offer({ icon, accent, hint, label, style, ...tap }: OfferProps):
     >
       {icon && <Icon name={icon} color={accent} />}
       <Column gap={0} style={styles.words}>
-        <Txt variant="strong" lines={1} maxFontSizeMultiplier={1.15}>
+        <Txt variant="strong" lines={1} snug>
           {label}
         </Txt>
         {hint ? (
-          <Txt variant="caption" tone="warn" lines={1} maxFontSizeMultiplier={1.15}>
+          <Txt variant="caption" tone="warn" lines={1} snug>
             {hint}
           </Txt>
         ) : null}

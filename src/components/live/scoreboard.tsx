@@ -34,7 +34,7 @@ function Side({ id, team, name, kit, compact }: SideProps): ReactNode {
         height={compact ? 46 : 58}
         paint={useKit(kit)}
       />
-      <Txt variant="name" lines={1} maxFontSizeMultiplier={1.1}>
+      <Txt variant="name" lines={1} snug>
         {name}
       </Txt>
     </View>

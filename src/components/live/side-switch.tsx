@@ -33,7 +33,7 @@ function Half({ id, team, name, kit, chosen }: HalfProps): ReactNode {
       style={[layout.row, layout.grow, styles.half, chosen && kitSurface(colors)]}
     >
       {chosen ? <Icon name="checkmark" color={colors.onFill} /> : <Shirt kit={kit} size={20} />}
-      <Txt variant="button" color={chosen ? colors.onFill : undefined} lines={1}>
+      <Txt snug variant="button" color={chosen ? colors.onFill : undefined} lines={1}>
         {name}
       </Txt>
     </Tap>

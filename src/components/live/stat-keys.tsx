@@ -15,19 +15,15 @@ import { ActionKey, type KeyProps } from './action-key';
 
 const StatKey = memo(function StatKey({
   count,
-  compact,
+  width,
   ...key
-}: KeyProps & { count: number; compact: boolean }): ReactNode {
+}: KeyProps & { count: number; width: 'folded' | 'quarter' | 'third' }): ReactNode {
   const styles = useStyles();
   const { label } = EVENT_KINDS[key.type];
   const long = key.type === 'penConceded';
   return (
-    <ActionKey
-      {...key}
-      label={`${label} ${count}`}
-      style={[styles.key, compact ? styles.folded : styles.quarter, long && styles.long]}
-    >
-      <Txt variant="caption" maxFontSizeMultiplier={1.1} style={[layout.grow, styles.label]}>
+    <ActionKey {...key} label={`${label} ${count}`} style={[styles.key, styles[width], long && styles.long]}>
+      <Txt variant="caption" snug style={[layout.grow, styles.label]}>
         {label}
       </Txt>
       <Txt
@@ -53,18 +49,17 @@ interface StatKeysProps {
 /** Two rows, or on a short phone one that slides, with the next key showing at its edge. */
 export function StatKeys({ id, format, rules, counts, waiting, compact }: StatKeysProps): ReactNode {
   const styles = useStyles();
-  const keys = [...FORMATS[format].stats, ...(hasGoalKicks(rules) ? (['kickMissed'] as const) : [])].map(
-    (type) => (
-      <StatKey
-        key={type}
-        id={id}
-        type={type}
-        waiting={waiting === type}
-        count={counts[type] ?? 0}
-        compact={compact}
-      />
-    ),
-  );
+  const types = [...FORMATS[format].stats, ...(hasGoalKicks(rules) ? (['kickMissed'] as const) : [])];
+  const keys = types.map((type) => (
+    <StatKey
+      key={type}
+      id={id}
+      type={type}
+      waiting={waiting === type}
+      count={counts[type] ?? 0}
+      width={compact ? 'folded' : types.length > 6 ? 'quarter' : 'third'}
+    />
+  ));
   if (!compact) return <View style={styles.rows}>{keys}</View>;
   return (
     <ScrollView
@@ -84,9 +79,10 @@ const useStyles = themedStyles((colors) => ({
   row: { flexGrow: 1, gap: SPACE.xs, paddingVertical: 3, paddingHorizontal: SPACE.sm },
   key: { flexGrow: 1, flexDirection: 'row', paddingLeft: 6, paddingRight: 3, backgroundColor: colors.tile },
   quarter: { width: '22%' },
+  third: { width: '30%' },
   folded: { width: 76 },
-  long: { minWidth: 90 },
-  label: { maxWidth: 60, marginRight: 'auto' },
+  long: { minWidth: 96 },
+  label: { maxWidth: 68, marginRight: 'auto' },
   count: displayStyle(20),
   smallCount: displayStyle(14),
 }));

@@ -10,7 +10,8 @@ import { NUMBER_RULE, parseShirtNumber } from '@/lib/match/sheets';
 import type { MatchDoc, Team } from '@/lib/match/types';
 import { teamKit, teamName } from '@/lib/match/wording';
 
-import { PlayerTile, TileGrid } from './player-tile';
+import { TileGrid } from './number-tile';
+import { PlayerTile } from './player-tile';
 
 interface NumberChoiceProps {
   doc: MatchDoc;

@@ -18,10 +18,10 @@ export function FigureCards({ figures }: { figures: readonly Figure[] }): ReactN
     <Row gap={6}>
       {figures.map(({ label, value, testID }) => (
         <Card accessible key={testID} style={[layout.grow, layout.centre, styles.card]}>
-          <Txt testID={testID} lines={1} style={displayStyle(crowded ? 19 : 26)}>
+          <Txt snug testID={testID} lines={1} style={displayStyle(crowded ? 19 : 26)}>
             {value}
           </Txt>
-          <Txt variant="caption" tone="soft" lines={1}>
+          <Txt snug variant="caption" tone="soft" lines={1}>
             {label}
           </Txt>
         </Card>

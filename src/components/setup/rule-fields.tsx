@@ -101,7 +101,7 @@ export function RuleFields({ control }: Props): ReactNode {
         <View style={styles.scores}>
           {SCORES.map(({ id, name, label }) => (
             <Column key={id} gap={SPACE.xs} style={styles.score}>
-              <Txt variant="caption" lines={1}>
+              <Txt snug variant="caption" lines={1}>
                 {label}
               </Txt>
               <TextEntry

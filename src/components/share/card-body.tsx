@@ -64,5 +64,5 @@ export function CardBody({
 
 const styles = StyleSheet.create({
   room: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
-  content: { position: 'absolute', left: 0, right: 0 },
+  content: { position: 'absolute', left: 0, right: 0, paddingVertical: px(8) },
 });

@@ -1,20 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import type { PerTeam, SheetRow } from '@/lib/match/types';
 import { fitSheets } from '@/lib/sheet/fit';
 import { draftSheets, draftValues, keepDraftSheets } from '@/store/draft';
 
 import { SheetEditor } from './sheet-editor';
 
-/** The sheets of the match being set up. Names reach the draft as they are typed, so a kill loses none. */
+/** The sheets of the match being set up. */
 export function DraftSheetsScreen(): ReactNode {
   const { team } = useLocalSearchParams<{ team?: string }>();
   const [values] = useState(draftValues);
   const [before] = useState(draftSheets);
   const { squadSize, onField } = values.rules;
-  const keep = (sheets: PerTeam<SheetRow[]> | undefined): void =>
-    keepDraftSheets(sheets ? { ...sheets, squadSize, onField } : before);
   return (
     <SheetEditor
       setup={{
@@ -25,8 +22,7 @@ export function DraftSheetsScreen(): ReactNode {
       sheets={fitSheets(before, values.rules)}
       opensAt={{ team: team === 'away' ? 'away' : 'home' }}
       back="/new"
-      onSave={keep}
-      onUnsaved={keep}
+      onChange={(sheets) => keepDraftSheets(sheets ? { ...sheets, squadSize, onField } : before)}
     />
   );
 }

@@ -1,15 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
-import { TileGrid } from '@/components/match/player-tile';
+import { NumberTile, TileGrid } from '@/components/match/number-tile';
 import { Button } from '@/components/ui/button';
 import { Heading } from '@/components/ui/card';
 import { Field } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';
-import { layout, Row } from '@/components/ui/stack';
-import { Tap } from '@/components/ui/tap';
-import { Txt } from '@/components/ui/txt';
-import { RADIUS } from '@/constants/tokens';
-import { themedStyles } from '@/hooks/use-theme';
+import { Row } from '@/components/ui/stack';
+import { useColors } from '@/hooks/use-theme';
 import { surnameOf } from '@/lib/match/wording';
 import { numberError, type Lines, type SheetLine } from '@/lib/sheet/lines';
 
@@ -23,27 +20,19 @@ interface NumberSheetProps {
 }
 
 function SwapTile({ line, own, onPress }: { line: SheetLine; own: boolean; onPress: () => void }): ReactNode {
-  const styles = useStyles();
+  const { slate, inverse } = useColors();
   const name = line.name.trim();
-  const tone = own ? 'inverse' : 'ink';
   return (
-    <Tap
+    <NumberTile
       testID={`swap-${line.number}`}
-      role="radio"
-      aria-checked={own}
+      number={line.number}
+      under={surnameOf(name)}
+      chosen={own}
+      color={own ? inverse : undefined}
       label={`${line.number} ${name}`}
       onPress={onPress}
-      style={[layout.centre, styles.tile, own && styles.own]}
-    >
-      <Txt variant="figure" tone={tone}>
-        {line.number}
-      </Txt>
-      {name ? (
-        <Txt variant="caption" tone={tone} lines={1}>
-          {surnameOf(name)}
-        </Txt>
-      ) : null}
-    </Tap>
+      style={own && { backgroundColor: slate }}
+    />
   );
 }
 
@@ -107,14 +96,3 @@ export function NumberSheet({
     </Sheet>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  tile: {
-    flexGrow: 1,
-    minHeight: 52,
-    paddingHorizontal: 2,
-    borderRadius: RADIUS.tile,
-    backgroundColor: colors.tile,
-  },
-  own: { backgroundColor: colors.slate },
-}));

@@ -37,9 +37,8 @@ interface SheetEditorProps {
   opensAt: Place;
   back: Href;
   right?: ReactNode;
-  onSave: (sheets: PerTeam<SheetRow[]>) => void;
-  /** Told of the unsaved sheets as they are typed, and of `undefined` when the changes are dropped. */
-  onUnsaved?: (sheets: PerTeam<SheetRow[]> | undefined) => void;
+  /** Stores the sheets as they are typed, so that a kill loses no name. `undefined` is as they were. */
+  onChange: (sheets: PerTeam<SheetRow[]> | undefined) => void;
 }
 
 function firstMistake(sheets: PerTeam<Lines>, from: Team): Required<Place> | undefined {
@@ -72,8 +71,7 @@ export function SheetEditor({
   opensAt,
   back,
   right,
-  onSave,
-  onUnsaved,
+  onChange,
 }: SheetEditorProps): ReactNode {
   const { onField } = setup.rules;
   const [opening] = useState(() => perTeam((side) => linesOf(sheets[side], onField)));
@@ -87,7 +85,7 @@ export function SheetEditor({
   const edit = (change: Edit): void => setEdited((all) => ({ ...all, [team]: change(all[team]) }));
 
   const report = useEffectEvent(() => {
-    if (!firstMistake(edited, team)) onUnsaved?.(changed ? result() : undefined);
+    if (!firstMistake(edited, team)) onChange(changed ? result() : undefined);
   });
   useEffect(() => {
     if (edited !== opening) report();
@@ -99,7 +97,7 @@ export function SheetEditor({
     setPlace({ team, number: free });
   };
   const names = perTeam((side) => teamName(setup, side));
-  const target = { team, names, matchId, unsaved: changed ? result() : undefined };
+  const target = { team, names, matchId };
   const fill = (lists: readonly PreviewList[]): void => {
     setEdited((all) => applyPreview(all, lists, onField));
     if (!lists.some((list) => list.team === team)) setPlace({ team: otherTeam(team) });
@@ -111,7 +109,6 @@ export function SheetEditor({
       if (mistake.team === team) rows.focus(mistake.number);
       return;
     }
-    if (changed) onSave(result());
     setSaved(true);
   };
 
@@ -150,7 +147,7 @@ export function SheetEditor({
         onEdit={edit}
       />
       <ImportSheet target={target} teams={setup} sheets={edited} onApply={fill} />
-      <LeaveGuard changed={changed} saved={saved} back={back} onDiscard={() => onUnsaved?.(undefined)} />
+      <LeaveGuard changed={changed} saved={saved} back={back} onDiscard={() => onChange(undefined)} />
     </Screen>
   );
 }

@@ -21,7 +21,7 @@ function Centre({ title }: { title: ReactNode }): ReactNode {
     return (
       <Row role="alert" gap={SPACE.xs} style={styles.unsaved}>
         <Icon name="warning" size={16} tone="inverse" />
-        <Txt variant="strong" tone="inverse" lines={1}>
+        <Txt snug variant="strong" tone="inverse" lines={1}>
           Could not save
         </Txt>
       </Row>

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { PlayerTile, TileGrid } from '@/components/match/player-tile';
+import { TileGrid } from '@/components/match/number-tile';
+import { PlayerTile } from '@/components/match/player-tile';
 import { SubArrow } from '@/components/match/sub-arrow';
 import { Field, FieldError } from '@/components/ui/field';
 import { layout, Row } from '@/components/ui/stack';

@@ -30,6 +30,8 @@ export interface ButtonProps extends Omit<TapProps, 'children'> {
   small?: boolean;
   /** Shares a row equally with its siblings. */
   grow?: boolean;
+  /** In a bar, with no room to grow. */
+  snug?: boolean;
 }
 
 export function Button({
@@ -37,6 +39,7 @@ export function Button({
   icon,
   small,
   grow,
+  snug = preset === 'plain',
   label,
   style,
   ...rest
@@ -57,7 +60,13 @@ export function Button({
       {...rest}
     >
       {icon && <Icon name={icon} tone={text} />}
-      <Txt variant={compact ? 'strong' : 'button'} tone={text} lines={1}>
+      <Txt
+        variant={compact ? 'strong' : 'button'}
+        tone={text}
+        align="center"
+        lines={snug ? 1 : 2}
+        snug={snug}
+      >
         {label}
       </Txt>
     </Tap>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
-import { FONTS, MAX_FONT_SCALE, type ColorName } from '@/constants/tokens';
+import { FONTS, MAX_FONT_SCALE, SNUG_FONT_SCALE, type ColorName } from '@/constants/tokens';
 import { useColors } from '@/hooks/use-theme';
 import { memoByValue } from '@/lib/memo';
 
@@ -47,6 +47,8 @@ export interface TxtProps extends TextProps {
   align?: 'left' | 'center' | 'right';
   /** Ends in an ellipsis after this many lines. */
   lines?: number;
+  /** It has no room to grow, so large text is held back. */
+  snug?: boolean;
 }
 
 export function Txt({
@@ -55,13 +57,14 @@ export function Txt({
   color,
   align,
   lines,
+  snug,
   style,
   ...rest
 }: TxtProps): ReactNode {
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={snug ? SNUG_FONT_SCALE : MAX_FONT_SCALE}
       numberOfLines={lines}
       style={[
         variants[variant],

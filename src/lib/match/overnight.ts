@@ -1,4 +1,4 @@
-import { MINUTE } from '../time';
+import { HOUR } from '../time';
 import { elapsedMs, stoppedMs } from './clock';
 import { pauseClock } from './clock-commands';
 import { withMatch } from './document';
@@ -7,7 +7,7 @@ import { isBreak } from './phase';
 import type { MatchDoc, Moment } from './types';
 
 /** Longer than any match with its stoppages, a wait for lightning or an ambulance included. */
-const FORGOTTEN_AFTER_MS = 6 * 60 * MINUTE;
+const FORGOTTEN_AFTER_MS = 6 * HOUR;
 
 export function lastEventMoment({ match, events }: MatchDoc): Moment {
   const { period } = match;

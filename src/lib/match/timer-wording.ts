@@ -1,4 +1,4 @@
-import { countdownText, SECOND, spanText } from '../time';
+import { countdownText, HOUR, SECOND, spanText } from '../time';
 import type { LiveTimer } from './timers';
 import type { MatchDoc } from './types';
 import { playerText, teamName, TIMER_LABELS } from './wording';
@@ -10,6 +10,7 @@ export function timerTime({ durationMs, leftMs }: LiveTimer): string {
 
 /** "2:00 ago", for a timer that has expired. */
 export function overdueText({ leftMs }: LiveTimer): string {
+  if (-leftMs >= HOUR) return `${Math.floor(-leftMs / HOUR)} h ago`;
   return -leftMs < SECOND ? 'just now' : `${spanText(-leftMs)} ago`;
 }
 

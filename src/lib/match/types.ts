@@ -1,4 +1,4 @@
-import type { Format, Rules } from '@/constants/formats';
+import { SCORE_TYPES, STAT_TYPES, type Format, type Rules } from '@/constants/formats';
 import type { KitId } from '@/constants/tokens';
 
 export const TEAMS = ['home', 'away'] as const;
@@ -9,11 +9,7 @@ export const SUB_REASONS = ['tactical', 'injury', 'blood', 'hia', 'swapBack'] as
 export const TIMER_KINDS = ['sinBin', 'hia', 'blood', 'redCard'] as const;
 export const TIMER_STATES = ['running', 'paused', 'expired', 'cleared'] as const;
 export const EVENT_TYPES = [
-  'try',
-  'conversion',
-  'penalty',
-  'dropGoal',
-  'penaltyTry',
+  ...SCORE_TYPES,
   'kickMissed',
   'yellow',
   'red',
@@ -22,13 +18,7 @@ export const EVENT_TYPES = [
   'hiaReturn',
   'hiaOut',
   'sub',
-  'lineoutWon',
-  'lineoutLost',
-  'scrumWon',
-  'scrumLost',
-  'knockOn',
-  'penConceded',
-  'kickToTouch',
+  ...STAT_TYPES,
   'periodStart',
   'halfTime',
   'fullTime',

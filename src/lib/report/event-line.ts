@@ -6,7 +6,7 @@ import { eventLabel, playerText, teamName } from '../match/wording';
 export type Told = SharedEvent & Pick<MatchEvent, 'numberOn' | 'reason'>;
 
 /** Readers know names, not numbers. */
-export function readerName(doc: MatchDoc, team: Team, number: number): string {
+function readerName(doc: MatchDoc, team: Team, number: number): string {
   return playerName(doc, team, number) ?? playerText(doc, team, number);
 }
 
