@@ -87,4 +87,18 @@ test.describe(() => {
     await page.reload();
     await expect(app.id('score-home')).toHaveText('7');
   });
+
+  test('the pad works if the later screens fail to arrive, and they load at the next try', async ({
+    app,
+    page,
+  }) => {
+    await app.startMatch();
+    await page.route('**/parts-*.js', (route) => route.abort());
+    await page.reload();
+    await app.tap('action-penaltyTry', 'open-log');
+    await expect(app.id('leave-crash')).toBeVisible();
+    await page.unrouteAll();
+    await app.tap('retry');
+    await expect(app.id('log-row').last()).toContainText('Penalty try');
+  });
 });
