@@ -1,7 +1,8 @@
 import { linesOf } from '@/lib/scan/layout';
 import { mendReading } from '@/lib/scan/mend';
-import { drawPicture } from '@/lib/scan/picture';
+import { blankPicture, drawPicture } from '@/lib/scan/picture';
 import { readPage } from '@/lib/scan/read-page';
+import { readPhrase } from '@/lib/scan/read-phrase';
 
 test.each([
   ['18 lain lllingworth', '18 Iain Illingworth'],
@@ -13,16 +14,34 @@ test.each([
   ['17 Kyle williams', '17 Kyle Williams'],
   ['xavier Mccall', 'Xavier McCall'],
   ['Leo Núfiez', 'Leo Núñez'],
+  ['Frangois MeGill', 'François McGill'],
+  ['lIlona Mcinnes', 'Ilona McInnes'],
+  ['Wil! Maclintosh', 'Will MacIntosh'],
 ])('"%s" was printed as "%s"', (read, printed) => expect(mendReading(read)).toBe(printed));
 
 test.each([
   '7 Luc le Roux (c)',
   'Rory McIlroy',
   'Ian MacLeod',
+  'Meg Maclean',
   'Al FitzGerald (C)',
   '4 ALI WILLIAMS',
   '6 van der Berg',
 ])('"%s" needs no mending', (text) => expect(mendReading(text)).toBe(text));
+
+test.each([
+  [['Huw loane', 'Huw Iloane', 'Huw Iloane'], 'Huw Ioane'],
+  [['Tosefa Gill', 'Iosefa Gill', 'Tosefa Gill'], 'Iosefa Gill'],
+  [['Nia Isley', 'Nia Isley', 'Nia Ilsley'], 'Nia Ilsley'],
+  [['Al Alii', 'Al Alii', "Al Ali'i"], "Al Ali'i"],
+  [['Ilona Gill', 'Ilona Gill', 'Iona Gill'], 'Ilona Gill'],
+  [['Tom Burns', 'Tom Bums', 'Tom Burns'], 'Tom Burns'],
+])('the readings %j come from "%s"', (texts, printed) => {
+  const waiting = [...texts];
+  const readLine = () => ({ text: waiting.shift(), confidence: 80 });
+  const phrase = { left: 5, top: 5, right: 95, bottom: 25 };
+  expect(readPhrase(blankPicture(100, 30), phrase, readLine).text).toBe(printed);
+});
 
 test('a bench that is longer than the list beside it stays in its column', () => {
   const at = (left, row, text) => ({

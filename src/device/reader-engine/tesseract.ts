@@ -1,7 +1,7 @@
 import createCore from 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js';
 
 import type { Picture } from '@/lib/scan/picture';
-import type { LineReader, Reading } from '@/lib/scan/read-page';
+import type { LineReader, Reading } from '@/lib/scan/read-phrase';
 
 /** Page segmentation modes. The first reads better, but now and then takes a line for noise. */
 const SINGLE_LINE = '7';

@@ -10,16 +10,23 @@ const MENDS: [RegExp, string | ((found: string) => string)][] = [
   [/(?<=(?:^|[\d. ])[A-Z])[Jj]?[)\]}](?= )/g, 'J'],
   [/(?<=^| )[\]}]J?(?=\p{Ll}{2})/gu, 'J'],
   // Without serifs, I and l are one stroke. A word that starts with it has a capital, "le" and "la" aside.
+  [/(?<=^|[\d. -]|\bMa?c)[li](?=I\p{Ll})/gu, ''],
   [/(?<=^|[\d. -])[l|[](?![ea] )(?=\p{Ll}{2})/gu, 'I'],
   [/(?<=\p{Ll})(?<!Ma?c)[I|]|(?<=[A-Z])[I|](?=\p{Ll})|(?<=\bA)[IL|1](?= \S*\p{Ll})/gu, 'l'],
-  [/(?<=\bMc)l/g, 'I'],
+  [/(?<=\bMa?c)(?:li|il)(?=n[nt])|(?<=\bMc)[il]|(?<=\bMac)l(?=[lnsv])/g, 'I'],
+  [/(?<=\p{Ll}l)(?<!ll)[!\]](?= |$)/gu, 'l'],
+  [/(?<=\bM)e(?=\p{Lu}\p{Ll})/gu, 'c'],
   [/(?<=\p{Ll})(?<!Ma?c)(?:LL|Ll?(?!\p{L}))/gu, (letters) => letters.toLowerCase()],
   [/lll/g, 'll'],
   // A narrow space gets lost, and some capitals differ from their small letters only in size.
-  [/(?<=\p{Lu}\p{Ll}{2,})(?<!Mac|Fitz|Van|Del)(?=\p{Lu}[\p{Ll}'])/gu, ' '],
+  [
+    /(?<=\p{Lu}\p{Ll}{2,})(?<!Mac|Fitz|Van|Del)(?=\p{Lu}[\p{Ll}'])|(?<=^[\d. ]*[A-Z]{2}|\p{Ll})(?=Ó \p{Lu})/gu,
+    ' ',
+  ],
   [/(?<=^(?:\d\d?\.? )?)[cosuvwxz](?!an |on )(?=\p{Ll}+ \p{Lu})/gu, capital],
   [/(?<=\p{Lu}\p{Ll}+ )[cosuvwxz](?=\p{Ll}+$)|(?<=\bMc|\bO')[cosuvwxz]/gu, capital],
-  // The model has no ñ.
+  // The model has no ç or ñ.
+  [/(?<=an)g(?=oi[sx])/g, 'ç'],
   [/(?<=[áú])[fî]i?(?=e[sz])/g, 'ñ'],
   [/0(?='\p{Lu})|(?<=^|\D )0(?=\p{Ll}{2})/gu, 'O'],
   [/^[lI|]{2}(?=[.,]?(?: \S+ \S|$))/g, '11'],
