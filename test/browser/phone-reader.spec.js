@@ -5,6 +5,7 @@ import { parseSheet } from '@/lib/sheet/parse';
 
 import { ruledTable, sheetPhoto, squadNames } from '../fixtures/sheet-photo';
 import { expect, test } from './app';
+import { expectRead } from './scan';
 
 const FOLDER = `${process.env.PHONES_DIR ?? 'build/phones'}/www.bundle`;
 
@@ -40,9 +41,8 @@ test('the phone’s reader page reads a photo from file://, with the network off
     });
     const { lines, failure } = await ending.jsonValue();
     expect(failure).toBeUndefined();
-    expect(parseSheet(lines.join('\n'), { scanned: true })[0].rows.map((row) => row.name)).toEqual(
-      squadNames(),
-    );
+    const [{ rows }] = parseSheet(lines.join('\n'), { scanned: true });
+    expectRead(Object.fromEntries(rows.map((row) => [row.number, row.name])), squadNames());
   }
   expect(requested.filter((url) => !/^(file|blob|data):/.test(url))).toEqual([]);
 });

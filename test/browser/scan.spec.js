@@ -1,6 +1,6 @@
 import { ruledTable, sheetPhoto, squadNames, twoTeams } from '../fixtures/sheet-photo';
 import { expect, test } from './app';
-import { chooseFile, namesOn, openScan, previewShown } from './scan';
+import { chooseFile, expectRead, namesOn, openScan, previewShown } from './scan';
 
 const file = (name, mimeType, text) => ({ name, mimeType, buffer: Buffer.from(text) });
 
@@ -18,7 +18,7 @@ test('a ruled table, upside down, is read by a worker that then ends', async ({
   await previewShown(page);
   await expect.poll(() => page.workers().length).toBe(0);
   await app.tap('scan-apply');
-  expect(Object.values(await namesOn(app, page, 'home'))).toEqual(squadNames());
+  expectRead(await namesOn(app, page, 'home'), squadNames());
   expect(requested.filter((url) => /^http/.test(url) && !url.startsWith(baseURL))).toEqual([]);
 });
 
@@ -28,8 +28,8 @@ test('both teams on a page go to the sides that their headings name', async ({ a
   await chooseFile(page, 'scan-gallery', await sheetPhoto(browser, html));
   await previewShown(page);
   await app.tap('scan-apply');
-  expect(Object.values(await namesOn(app, page, 'home'))).toEqual(squadNames(2));
-  expect(Object.values(await namesOn(app, page, 'away'))).toEqual(squadNames(1));
+  expectRead(await namesOn(app, page, 'home'), squadNames(2));
+  expectRead(await namesOn(app, page, 'away'), squadNames(1));
 });
 
 test('Cancel ends the worker', async ({ app, page, browser }) => {
