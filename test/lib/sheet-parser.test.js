@@ -37,6 +37,20 @@ test.each([
   '1️⃣0️⃣ Sam Jones',
   '１０\u00A0Sam  Jones',
   '[09/01/2027, 12:45] Coach Dai: 10 Sam Jones',
+  '10 Sam Jones <This message was edited>',
+  '10 ~Joe Park~ Sam Jones',
+  '10.\u2060 \u2060@\u2068~Sam Jones\u2069',
+  '10.@Sam Jones',
+  '⑩ Sam Jones',
+  '10 -> Sam Jones',
+  '10........Sam Jones',
+  '10 [Fly half] Sam Jones',
+  '10 Sam Jones DEBUT',
+  '10 Sam Jones sponsored by Acme Ltd',
+  'Subs - 10 Sam Jones',
+  'Sam Jones 10 Fly-half',
+  'Sam Jones (10) - Centre',
+  'Sam Jones - No. 8 - 10',
   '10,Sam Jones',
   '10.0;"Jones, Sam"',
   '| 10 | Sam Jones |',
@@ -89,6 +103,8 @@ test.each([
   '4G pitch',
   '3 more needed please',
   '£5 Match Fee',
+  '10 Pound subs please',
+  '~7 Joe Park~',
   'Referee: Niamh Wingate',
   'Touch judges: 1 Al Wu, 2 Joe Park',
   'Harbour 24 Castle Vale 17',
@@ -125,6 +141,10 @@ test.each([
   ['numbers last', 'Pitch 3\nAl Hooker 2\nCian Lock - 4\nPieter van der Berg (8)'],
   ['numbers on their own lines', '2\nAl Hooker\n4\nCian Lock\n8\nPieter van der Berg'],
   ['one line', 'Harbour: 8 Pieter van der Berg (Wu 55); 4 Cian Lock. Replacements: 2 Al Hooker.'],
+  ['a day before it', 'Team for Saturday: 2 Al Hooker, 4 Cian Lock, 8 Pieter van der Berg. Good luck all'],
+  ['a coach after it', '2 Al Hooker, 4 Cian Lock, 8 Pieter van der Berg, Coach: Dai Rees'],
+  ['empty shirts', '2 Al Hooker\n3\n4 Cian Lock\n5.\nBench\n8 Pieter van der Berg'],
+  ['a line for each unit', 'Front row: 2 Al Hooker\n2nd row: 4 Cian Lock\nLoose trio: 8 Pieter van der Berg'],
   ['a sentence', '2 Al Hooker, 4 Cian Lock and 8 Pieter van der Berg'],
   ['a bench beside', 'Starting XV\tBench\n4 Cian Lock\t8 Pieter van der Berg\n2 Al Hooker'],
   ['a bench in columns', 'No\tName\t\tNo\tName\n2\tAl Hooker\t\t8\tPieter van der Berg\n4\tCian Lock'],
@@ -154,6 +174,12 @@ describe('two teams', () => {
     (text) => expect(ticked(text)).toBe('1 Al Wu, 2 Sam Jones v 1 Joe Park, 2 Huw Rees'),
   );
 
+  test('Home and Away columns share one column of numbers', () => {
+    const text = 'No\tAway\tHome\n1\tAl Wu\tJoe Park\n2\tSam Jones\tHuw Rees';
+    expect(ticked(text)).toBe('1 Al Wu, 2 Sam Jones v 1 Joe Park, 2 Huw Rees');
+    expect(sides(text, 'Harbour', 'Dockers')).toEqual(['away', 'home']);
+  });
+
   test('one team goes to the open tab, whatever its heading', () => {
     expect(sides('Harbour: 1 Al Wu', 'Harbour', 'Dockers')).toEqual(['away']);
   });
@@ -173,8 +199,31 @@ test('a doubtful or duplicate row comes unticked, with the reason', () => {
   );
 });
 
+test('a surname of two words is turned round with the rest of its list', () => {
+  expect(ticked('1 Wu, Al\n2 Lloyd Rees, Huw\n3 Park, Joe')).toBe('1 Al Wu, 2 Huw Lloyd Rees, 3 Joe Park');
+});
+
+test('a surname that is a month is a player before its number too', () => {
+  expect(ticked('Sat May 3\nAl Wu 10\nJo May 11')).toBe('10 Al Wu, 11 Jo May');
+});
+
+test.each([
+  ['Joe Park / Sam Jones', 'Two players'],
+  ['Joe or Sam', 'Two players'],
+  ['Joe Park TBC', 'not certain'],
+  ['Joe Park (if fit)', 'not certain'],
+  ['Joe Park (?)', 'question mark'],
+])('a shirt that is not settled comes unticked: %s', (words, reason) => {
+  const text = `1 Al Wu / Prop\n2 ${words}\n3 Huw Rees - Leeds/York`;
+  expect(ticked(text)).toBe('1 Al Wu, 3 Huw Rees');
+  expect(doubts(text)).toEqual([expect.stringContaining(reason)]);
+});
+
 test('a player with no number is shown, not dropped', () => {
   expect(doubts('1,Al Wu\n,Sam Jones\n3,Joe Park\n,Replacements\n16,Huw Rees')).toEqual(['Has no number']);
+  expect(doubts('No,Name\n#N/A,Al Wu\n2,Sam Jones\n3,Huw Rees\n,Joe Park')).toEqual(
+    Array(2).fill('Has no number'),
+  );
 });
 
 describe('a number that a photo lost', () => {

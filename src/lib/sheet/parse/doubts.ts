@@ -4,7 +4,7 @@ import { isShirtNumber } from '../../match/sheets';
 import { lengthError } from '../../setup/inputs';
 import type { Entry } from './grid';
 import { isMostly } from './names';
-import { ADDRESS, MONTH, MONTH_OR_SURNAME, NOBODY } from './words';
+import { ADDRESS, CAPTAINCY, MONTH, MONTH_OR_SURNAME, NOBODY, POSITION, UNCONFIRMED } from './words';
 
 export interface ScanRow {
   number: number;
@@ -19,8 +19,14 @@ export type Named = Entry & { number: number; name: string };
 const MOST_WORDS = 6;
 const NOT_IN_NAMES = /[^\p{L}\p{M} '‘’"“”.\u200C-]/u;
 
-const isLowerCase = ({ words }: Entry): boolean =>
-  words === words.toLowerCase() && words !== words.toUpperCase();
+const readsAsChat = ({ words, name }: Named): boolean =>
+  (words === words.toLowerCase() && words !== words.toUpperCase()) || / \p{Ll}+$/u.test(name);
+
+/** "Al Wu / Joe Park" or "Al or Joe", but not "Al Wu / Prop" or "Al Wu (Leeds/York)". */
+function offersTwo({ words }: Entry): boolean {
+  const other = /^(?:[\p{L}'’. ]|\b-\b){2,60}?(?:\/ ?| or )(\p{L}[\p{L}'’ -]+)/u.exec(words)?.[1]?.trim();
+  return other !== undefined && !POSITION.test(other) && !CAPTAINCY.test(other);
+}
 
 function neighboursOf(entry: Named, all: readonly Named[]): Named[] {
   return all.filter((other) => other !== entry && Math.abs(other.row - entry.row) <= 1);
@@ -46,8 +52,10 @@ function doubtAbout(entry: Named, all: readonly Named[]): string | undefined {
   if (/\uFFFD|Ã[\u00A1-\u00BF]/.test(words)) return 'Hard to read: check the spelling';
   if (words.includes('?')) return 'Listed with a question mark';
   if (NOBODY.test(name)) return 'No player named yet';
+  if (UNCONFIRMED.test(words)) return 'Listed as not certain to play';
+  if (offersTwo(entry) && !isMostly(all, offersTwo)) return 'Two players are listed for this number';
   const aside =
-    !followsOn(entry, all) && (ADDRESS.test(words) || (isLowerCase(entry) && !isMostly(all, isLowerCase)));
+    !followsOn(entry, all) && (ADDRESS.test(words) || (readsAsChat(entry) && !isMostly(all, readsAsChat)));
   const unlikely = aside || name.length < 2 || name.split(' ').length > MOST_WORDS || NOT_IN_NAMES.test(name);
   return unlikely ? 'Does not look like a name' : entry.doubt;
 }

@@ -19,6 +19,9 @@ const MOST_COLUMNS = 40;
 const NUMBER_CELL = /^(?:(?:no|nr|n°|#)\.? ?)?['(]?0?(\d{1,3})(?:[.,]0+)?[.):]?\uFFFD?$/i;
 /** What WhatsApp puts before a message that is copied or exported. */
 const CHAT_STAMP = /^(?:\[[\d/.:, apm-]{8,26}\]|\d[\d/.]{5,9}, [\d:]{4,8}(?: [ap]m)? -) [^:\n]{1,40}: /gim;
+/** In a chat, a player who has dropped out is ~struck through~. */
+const CHAT_EDIT = /(?<![^\s*_.)])~[^~\n]{1,80}[^~\s@]~(?!\p{L})|<This message was edited>/gu;
+const LONE_NUMBER = /^(\d\d?)\.? ?\n\n?(?=[^\d\s])/gm;
 
 export function numberIn(cell: string): number | undefined {
   const digits = NUMBER_CELL.exec(cell)?.[1];
@@ -31,19 +34,24 @@ function plainText(text: string): string {
       .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
       .replaceAll('🔟', '10')
       .replace(/[\0\u00AD\u200B\u200D-\u200F\u202A-\u202E\u2060-\u2069\uFE0F\uFEFF\u20E3]/g, '')
+      .replace(CHAT_EDIT, ' ')
       .replace(
         /[\p{Zs}\p{Extended_Pictographic}\u{1F1E6}-\u{1F1FF}\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}*_~`]/gu,
         ' ',
       )
-      .replace(/[\uFF01-\uFF5E]/g, (wide) => wide.normalize('NFKC'))
+      .replace(/[\uFF01-\uFF5E①-⑳㉑-㉟]/g, (sign) => sign.normalize('NFKC'))
       // Normalising a long run of accents takes quadratic time.
       .replace(/\p{M}{8,}/gu, '')
       .normalize()
       .replace(CHAT_STAMP, '')
-      .replace(/ @(?=\S)/g, ' ')
-      // A list copied from a web page has each number on a line of its own.
-      .replace(/^(\d\d?)\.? ?\n\n?(?=[^\d\s])/gm, '$1 ')
+      .replace(/([ .)])@/g, '$1')
   );
+}
+
+/** A list copied from a web page has each number on a line of its own. In another, that is an empty shirt. */
+function withNumbersJoined(text: string): string {
+  const count = (pattern: RegExp): number => text.match(pattern)?.length ?? 0;
+  return count(LONE_NUMBER) > count(/^\d\d?[.)]?[ \t,;]+\S/gm) ? text.replace(LONE_NUMBER, '$1 ') : text;
 }
 
 function split(text: string, delimiter: string): string[][] {
@@ -71,7 +79,7 @@ function cellsOf(text: string): string[][] {
 }
 
 export function gridOf(text: string): Grid {
-  return cellsOf(plainText(text)).map((row) =>
+  return cellsOf(withNumbersJoined(plainText(text))).map((row) =>
     row.slice(0, MOST_COLUMNS).map((cell) =>
       cell
         .replace(/[\s\p{Cc}]+/gu, ' ')

@@ -29,7 +29,7 @@ export function refuseIfTooLarge(text: string): void {
 export function parseSheet(text: string, { scanned = false } = {}): FoundTeam[] {
   refuseIfTooLarge(text);
   const table = readTable(gridOf(text));
-  const listed = scanned ? table.entries : withoutHeadings(table.entries);
+  const listed = scanned ? table.entries : withoutHeadings(table.entries, table.headerRow);
   const found = [...listed, ...readProse(table.rest, listed.length)];
   // This also bounds the steps below, which compare every row with every other.
   if (found.length > MOST_ROWS)

@@ -27,7 +27,7 @@ function inNameCase(name: string): string {
       if (!careless && !isCapitals(word)) return word;
       if (index > 0 && !last && PARTICLE.test(word)) return word.toLowerCase();
       const initials =
-        /^(?!ng|st|jn?r|sn?r)(?:[b-df-hj-np-tv-xz]{2,3}|[a-z]j)$/i.test(word) ||
+        /^(?!ng|st|jn?r|sn?r)(?:[b-df-hj-np-tv-xz]{2,3}|[a-z]j|iii?)$/i.test(word) ||
         (index === 0 && word.length === 2 && !careless && !isCapitals(name));
       return initials ? word.toUpperCase() : capitalised(word);
     })
@@ -41,22 +41,29 @@ function partsOf(words: string): string[] {
     .replace(/[([{][^)\]}]*[)\]}]?/g, ' ')
     .replace(NUMBER_EIGHT, 'Eight')
     .replace(/\b2nd\b/gi, 'Second')
-    .split(/ - | -|- |[–—:;|/•·]|\S*[\d@]\S*/)
+    .split(/ - | -|- |[–—:;|/•·]|\S*[\d@]\S*| (?:sponsored by|debut|tbc)\b/i)
     .map((part) => part.replace(/\s+/g, ' ').replace(/^[^\p{L}'‘’\uFFFD]+|[^\p{L}\p{M}'’"]+$/gu, ''))
     .filter((part) => /\p{L}/u.test(part));
 }
 
-/** "JONES, Sam" and "van der Berg, Pieter" are turned round. In "Sam Jones, Leeds" the rest is a note. */
-function givenNameFirst(name: string): string {
+/** What stands before a name's comma, and after it. */
+type Halves = [first: string, second?: string];
+
+function halvesOf(name: string): Halves {
   const [first = '', second] = name.split(/ ?, ?/).filter((part) => !CAPTAINCY.test(part));
-  if (!second || POSITION.test(second)) return first;
+  return !second || POSITION.test(second) ? [first] : [first, second];
+}
+
+/** True of "JONES, Sam" and "van der Berg, Pieter". In "Sam Jones, Leeds" the rest is a note. */
+function isSurnameFirst([first, second]: Halves): boolean {
+  if (!second) return false;
   const [opening = '', ...more] = first.split(' ');
-  const isSurname =
+  return (
     more.length === 0 ||
     PARTICLE.test(opening) ||
     /^st\.?$/i.test(opening) ||
-    (isCapitals(first) && !isCapitals(second));
-  return isSurname ? `${second} ${first}` : first;
+    (isCapitals(first) && !isCapitals(second))
+  );
 }
 
 /**
@@ -73,5 +80,9 @@ export function namesIn(entries: readonly string[]): string[] {
     names.filter((name) => position.test(name) && name.replace(position, '').includes(' ')).length;
   const position = count(FIRST_POSITION) > count(LAST_POSITION) ? FIRST_POSITION : LAST_POSITION;
   const listed = count(position) > names.length / 2;
-  return names.map((name) => inNameCase(givenNameFirst(listed ? name.replace(position, '') : name)));
+  const halves = names.map((name) => halvesOf(name.replace(listed ? position : /^Eight /, '')));
+  const turned = isMostly(halves, isSurnameFirst);
+  return halves.map(([first, second]) =>
+    inNameCase(second && (turned || isSurnameFirst([first, second])) ? `${second} ${first}` : first),
+  );
 }

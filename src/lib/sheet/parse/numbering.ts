@@ -1,19 +1,21 @@
 import { isShirtNumber } from '../../match/sheets';
 import type { Entry, Grid } from './grid';
-import { SECTION } from './words';
+import { OFFICIAL, SECTION } from './words';
 
 /** How many rows away a number may be that tells what a lost one was. */
 const REACH = 4;
 const SMUDGE_THEN_NAME = /^\S{1,3} (\p{Lu}\S* .*\p{L}.*)$/u;
 
-/** A typed table's row with no number is a heading, unless it is in the thick of the list. Then it gets 0. */
-export function withoutHeadings(entries: readonly Entry[]): Entry[] {
+/** A typed table's row with no number is a heading, unless it is within the list or ends it. Then it gets 0. */
+export function withoutHeadings(entries: readonly Entry[], headerRow: number | undefined): Entry[] {
   const numbered = new Set(entries.flatMap(({ number, row }) => (number === undefined ? [] : row)));
   return entries.flatMap((entry) => {
     const { number, row, words } = entry;
     if (number !== undefined) return entry;
+    const follows = numbered.has(row - 1) || row - 1 === headerRow;
+    const leadsOn = numbered.has(row + 1) || row === entries.at(-1)?.row;
     const isPlayer =
-      numbered.has(row - 1) && numbered.has(row + 1) && words.includes(' ') && !SECTION.test(words);
+      follows && leadsOn && !OFFICIAL.test(words) && words.includes(' ') && !SECTION.test(words);
     return isPlayer ? { ...entry, number: 0 } : [];
   });
 }

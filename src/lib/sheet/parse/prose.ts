@@ -1,38 +1,61 @@
 import type { Entry, Grid } from './grid';
 import { MOST_WORDS_LENGTH } from './names';
-import { AFTER_OTHER_NUMBER, BEFORE_OTHER_NUMBER, FIXTURE, NUMBER_EIGHT, OFFICIAL, POSITION } from './words';
+import {
+  AFTER_OTHER_NUMBER,
+  BEFORE_OTHER_NUMBER,
+  FIXTURE,
+  LAST_POSITION,
+  MONTH_OR_SURNAME,
+  NUMBER_EIGHT,
+  OFFICIAL,
+  SECTION,
+  UNCONFIRMED,
+} from './words';
 
 type Found = Pick<Entry, 'number' | 'words' | 'label'>;
 
 /** A number that a name follows: "10 ", "10. ", "(10) ", "No. 10 – ", "10Sam". Not "10th", "10am" or "12:45". */
 const LEADING_NUMBER =
-  /(^|[^\p{L}\d:/.(#£$€+]|\p{L}[:.])((?:[Nn][OoRr°]\.? ?|Number |#|\()?)(\d{1,3})(?:[ .):,;=\]–—-]{1,4}(?=['‘’"]?\p{L})|(?=\p{Lu}\p{Ll}|[A-Z]J |(?!ST |ND |RD |TH |XV|[AP]M)\p{Lu}{2}))/gu;
-const TRAILING_NUMBER = /^(\D{2,80}?)[ :–—-]{1,3}(?:\(|#|no\.? ?)?(\d{1,2})\)?(?: ?\(\D{1,12}\))?\.?$/i;
+  /(^|[^\p{L}\d:/.(#£$€+]|\p{L}[:.])((?:[Nn][OoRr°]\.? ?|Number |#|\()?)(\d{1,3})(?:(?:\.{4,40} ?|[ .):,;=\]>→|•·…–—-]{1,5}|\/ )(?=['‘’"]?\p{L})|(?=\p{Lu}\p{Ll}|[A-Z]J |(?!ST |ND |RD |TH |XV|[AP]M)\p{Lu}{2}))/gu;
+const TRAILING_NUMBER =
+  /^(\D{2,80}?)[ :–—-]{1,3}(?:\(|#|no\.? ?)?(\d{1,2})\)?(?: ?\(\D{1,12}\))?[ .,:–—-]{0,2}$/i;
 /** "(Smith 55)", but not "(10)". */
-const NOTE = /\((?!\d{1,2}\))[^()]{0,80}\)/g;
+const NOTE = /\((?!\d{1,2}\))[^()]{0,80}\)|\[[^\d[\]]{0,80}\]/g;
 
 function isPlayer({ words }: Found): boolean {
   return !AFTER_OTHER_NUMBER.test(words) && !OFFICIAL.test(words) && !/\S (?:v|vs\.?|versus) \S/.test(words);
 }
 
+/** In running text a name ends with its sentence, or where the next list starts: "1 Al Wu. Bench: 16 …". */
+function endOfEntry(rest: string, runsOn: boolean): { words: string; next?: string } {
+  const heading = runsOn ? /^(.*\p{L}{2}) ?[.;,] ([^.;,:]+):/u : /^(.*\p{L}{2})[.;] ([^.;:]+):/u;
+  const [, upToHeading = rest, next] = heading.exec(rest) ?? [];
+  const words = runsOn ? upToHeading.replace(/(?<=\p{L}{2} ?)(?<!\bst)\. .*/iu, '.') : upToHeading;
+  return { words: words.trim().replace(/,? (?:and|&)$/, ','), next };
+}
+
 function numbersFirst(cell: string): Found[] {
   const text = cell
-    .replace(NOTE, (note) => (OFFICIAL.test(note) ? note : ' '))
+    .replace(NOTE, (note) =>
+      OFFICIAL.test(note) || UNCONFIRMED.test(note) || note.includes('?') ? note : ' ',
+    )
     // In a list that does not write "No." before its numbers, "No. 8" is a position.
     .replace(NUMBER_EIGHT, (found) => (/^\W{0,3}\d/.test(cell) ? 'Eight' : found));
   const starts = [...text.matchAll(LEADING_NUMBER)];
   const from = (at: number): number | undefined => starts[at] && starts[at].index + starts[at][1]!.length;
   const lead = text.slice(0, from(0)).trim().slice(-MOST_WORDS_LENGTH);
   const opensList =
-    !/[\p{L}\d]/u.test(lead) || lead.endsWith(':') || POSITION.test(lead) || starts.length > 3;
-  if (!opensList || BEFORE_OTHER_NUMBER.test(lead) || OFFICIAL.test(lead)) return [];
+    !/[\p{L}\d]/u.test(lead) ||
+    lead.endsWith(':') ||
+    SECTION.test(lead.replace(/ ?[–—-]$/, '')) ||
+    starts.length > 3;
+  if (!opensList || (starts.length < 3 && BEFORE_OTHER_NUMBER.test(lead)) || OFFICIAL.test(lead)) return [];
   let label = lead.endsWith(':') ? lead.slice(0, -1) : undefined;
   return starts
     .map((start, at) => {
       const rest = text.slice(start.index + start[0].length, from(at + 1)).slice(0, MOST_WORDS_LENGTH);
-      // "1 Gethin Pryce. Replacements: 16 …" runs on into the next list.
-      const [, words = rest, next] = /^(.*\p{L}{2})[.;] ([^.;:]+):/u.exec(rest) ?? [];
-      const found = { number: Number(start[3]), words: words.trim().replace(/,? (?:and|&)$/, ','), label };
+      const { words, next } = endOfEntry(rest, starts.length > 1);
+      const found = { number: Number(start[3]), words, label };
       label = next ?? label;
       return found;
     })
@@ -41,8 +64,14 @@ function numbersFirst(cell: string): Found[] {
 
 function numbersLast(cell: string): Found[] {
   return cell.split(/(?<=[\d)])[,;] /).flatMap((part) => {
-    const [, words, digits] = TRAILING_NUMBER.exec(part) ?? [];
-    if (!words || BEFORE_OTHER_NUMBER.test(words) || OFFICIAL.test(words) || FIXTURE.test(words)) return [];
+    const bare = part.replace(/\b(?:number|no\.?) ?8(?=\D+\d)/i, 'Eight');
+    const [, words = '', digits] =
+      TRAILING_NUMBER.exec(bare) ?? TRAILING_NUMBER.exec(bare.replace(LAST_POSITION, '')) ?? [];
+    // "Jo May 11" is a player, and "Sat May 11" a date.
+    const lead = words.replace(/(?<=^\S+) (\S+)$/, (all, last: string) =>
+      MONTH_OR_SURNAME.test(last) ? '' : all,
+    );
+    if (!words || BEFORE_OTHER_NUMBER.test(lead) || OFFICIAL.test(words) || FIXTURE.test(words)) return [];
     const [name = '', label] = words.split(': ').reverse();
     return { number: Number(digits), words: name, label };
   });

@@ -18,6 +18,8 @@ interface Block {
 }
 
 const isNumber = (cell: string): boolean => numberIn(cell) !== undefined;
+/** A number, a smudge, a blank or a spreadsheet's "#N/A". */
+const standsForNumber = (cell: string): boolean => isNumber(cell) || /^(?:.{0,3}|#\S+)$/.test(cell);
 const isWords = (cell: string): boolean =>
   /^['‘’"]?\p{L}[^\d(]+(?:\(|$)/u.test(cell.slice(0, MOST_WORDS_LENGTH));
 const isVaried = ({ cells }: Column): boolean => new Set(cells).size > Math.min(2, cells.length / 5);
@@ -32,7 +34,7 @@ function isHeader(row: readonly string[]): boolean {
   return (
     !row.some(isNumber) &&
     row.filter(Boolean).length > 1 &&
-    row.some((cell) => (columnTitle(cell) ?? 'team') !== 'team')
+    row.some((cell) => !['team', 'side', undefined].includes(columnTitle(cell)))
   );
 }
 
@@ -93,6 +95,13 @@ function blocksOf(columns: readonly Column[]): Block[] {
       : numeric
           .filter((column, at) => !(isRowCount(column) && numeric[at + 1]?.index === column.index + 1))
           .filter((column, at) => at === 0 || runsInOrder(column));
+  const sides = columns.filter((column) => column.title === 'side' && holdsNames(column) && isVaried(column));
+  if (
+    numbers.length === 1 &&
+    sides.length === 2 &&
+    !columns.some(({ title }) => title === 'name' || title === 'last')
+  )
+    return sides.map((side) => ({ number: numbers[0]!, names: [side] }));
   const between = (from = -1, to = Infinity): Column[] =>
     columns.filter(({ index }) => index > from && index < to);
   const after = numbers.map((number, at) => ({
@@ -127,13 +136,14 @@ function blocksOf(columns: readonly Column[]): Block[] {
 }
 
 /** The entries in columns of numbers and names, and the grid with their cells, and those beside them, emptied. */
-export function readTable(grid: Grid): { entries: Entry[]; rest: Grid } {
+export function readTable(grid: Grid): { entries: Entry[]; rest: Grid; headerRow?: number } {
   const columns = columnsOf(grid);
   const blocks = blocksOf(columns);
   const team = columns.find(({ title }) => title === 'team');
   const entries: Entry[] = [];
   const rest = grid.map((cells, row) => {
-    if (blocks.length > 0 && isHeader(cells)) return cells.map((cell) => (columnTitle(cell) ? '' : cell));
+    if (blocks.length > 0 && isHeader(cells))
+      return cells.map((cell) => ((columnTitle(cell) ?? 'side') === 'side' ? cell : ''));
     if (blocks.length === 1 && cells.some((cell) => OFFICIAL.test(cell))) return [];
     const found = blocks.flatMap(({ number, names }): Entry[] => {
       const words = names
@@ -141,9 +151,10 @@ export function readTable(grid: Grid): { entries: Entry[]; rest: Grid } {
         .join(' ')
         .trim();
       const shirt = cells[number.index] ?? '';
-      if (!/^[^\d\p{L}]{0,3}\p{L}/u.test(words) || (!isNumber(shirt) && shirt.length > 3)) return [];
+      if (!/^[^\d\p{L}]{0,3}\p{L}/u.test(words) || !standsForNumber(shirt)) return [];
       if (NO_NAME.test(words)) return [];
-      const column = Math.min(number.index, ...names.map(({ index }) => index));
+      const own = blocks[0]?.number === blocks[1]?.number ? names : [number, ...names];
+      const column = Math.min(...own.map(({ index }) => index));
       return [{ number: numberIn(shirt), words, row, column, label: team && cells[team.index] }];
     });
     entries.push(...found);
@@ -153,5 +164,6 @@ export function readTable(grid: Grid): { entries: Entry[]; rest: Grid } {
       /^\d\d?\.? \p{Lu}\S* \p{L}/u.test(cell) && !columns.some(({ other }) => other) ? cell : '',
     );
   });
-  return { entries, rest };
+  const headerRow = grid.findIndex(isHeader);
+  return { entries, rest, headerRow: headerRow < 0 ? undefined : headerRow };
 }

@@ -36,6 +36,7 @@ export const NO_NAME = whole(
   `${anyOf('(?:grand_|sub_)?totals? sum count players round week match pitch page')}:?`,
 );
 export const NOBODY = whole(anyOf('tb[acd] vacant a\\.?_n\\.?_other'));
+export const UNCONFIRMED = /\b(?:tb[acd]|injured|unavailable|doubtful|maybe|if fit)\b/i;
 export const ADDRESS = / (?:road|rd|street|avenue|drive|crescent)(?:$|[ ,.])/i;
 export const OFFICIAL = new RegExp(`(?:^|[ (])${OFFICIALS}(?:$|[ :.,)])`, 'i');
 export const FIXTURE = /\S (?:v|vs|versus)\.? \S/i;
@@ -60,10 +61,10 @@ export const BEFORE_OTHER_NUMBER = new RegExp(
 
 export const CAPTAINCY = whole(anyOf(`c v\\.?c co_c (?:vice_|co_)?capt?(?:ain)?\\.? skipper`));
 export const SECTION = whole(
-  `(?:the )?${anyOf(`
-    start(?:ing|ers)(?:_\\w+)? finishers team squad line_up forwards backs replacements? reserves? substitutes? subs?
-    interchanges? bench
-  `)}:?`,
+  `(?:the )?(?:${anyOf(`
+    start(?:ing|ers)(?:_\\w+)? finishers team squad line_up pack tight_five loose_trio loosies halves midfield
+    back_(?:three|3) (?:in|out)side_backs
+  `)}|${POSITIONS}s?):?`,
 );
 
 export const PARTICLE = whole(anyOf(`van von der den de du da das dos di del della la le ter ten ap bin el`));
@@ -74,6 +75,7 @@ const TITLES = {
   last: `(?:last|family|sur|second)_name last`,
   name: `(?:(?:full|player'?s?'?)_)?names? players?`,
   team: `team(?:_name)? side`,
+  side: `(?:home|away)(?:_(?:team|players?|names?))? visitors`,
 };
 const TITLE_PATTERNS = Object.entries(TITLES).map(([role, words]) => [role, whole(anyOf(words))] as const);
 
