@@ -199,6 +199,10 @@ test('a doubtful or duplicate row comes unticked, with the reason', () => {
   );
 });
 
+test('initials in a column of their own are no surname in capitals', () => {
+  expect(ticked('1;TJ;Park')).toBe('1 TJ Park');
+});
+
 test('a surname of two words is turned round with the rest of its list', () => {
   expect(ticked('1 Wu, Al\n2 Lloyd Rees, Huw\n3 Park, Joe')).toBe('1 Al Wu, 2 Huw Lloyd Rees, 3 Joe Park');
 });

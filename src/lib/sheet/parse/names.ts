@@ -1,4 +1,12 @@
-import { CAPTAINCY, FIRST_POSITION, LAST_POSITION, NUMBER_EIGHT, PARTICLE, POSITION } from './words';
+import {
+  CAPTAINCY,
+  FIRST_POSITION,
+  INITIALS,
+  LAST_POSITION,
+  NUMBER_EIGHT,
+  PARTICLE,
+  POSITION,
+} from './words';
 
 /** Enough to tell that a name is too long, and a bound on the work spent on it. */
 export const MOST_WORDS_LENGTH = 160;
@@ -27,8 +35,7 @@ function inNameCase(name: string): string {
       if (!careless && !isCapitals(word)) return word;
       if (index > 0 && !last && PARTICLE.test(word)) return word.toLowerCase();
       const initials =
-        /^(?!ng|st|jn?r|sn?r)(?:[b-df-hj-np-tv-xz]{2,3}|[a-z]j|iii?)$/i.test(word) ||
-        (index === 0 && word.length === 2 && !careless && !isCapitals(name));
+        INITIALS.test(word) || (index === 0 && word.length === 2 && !careless && !isCapitals(name));
       return initials ? word.toUpperCase() : capitalised(word);
     })
     .join(' ');

@@ -1,6 +1,6 @@
 import { numberIn, type Entry, type Grid } from './grid';
 import { isCapitals, isMostly, MOST_WORDS_LENGTH } from './names';
-import { columnTitle, NO_NAME, OFFICIAL, POSITION, type ColumnTitle } from './words';
+import { columnTitle, INITIALS, NO_NAME, OFFICIAL, POSITION, type ColumnTitle } from './words';
 
 interface Column {
   index: number;
@@ -70,7 +70,8 @@ function namesAmong(columns: readonly Column[]): Column[] {
   if (!first) return [];
   const halves = second && holdsSingleWords(first) && second.cells.length > first.cells.length / 2;
   if (!halves) return [first];
-  return isMostly(first.cells, isCapitals) && !isMostly(second.cells, isCapitals)
+  return isMostly(first.cells, (cell) => isCapitals(cell) && !INITIALS.test(cell)) &&
+    !isMostly(second.cells, isCapitals)
     ? [second, first]
     : [first, second];
 }

@@ -67,6 +67,8 @@ export const SECTION = whole(
   `)}|${POSITIONS}s?):?`,
 );
 
+/** What stays in capitals: "JJ", "RG", "III". */
+export const INITIALS = whole('(?!ng|st|jn?r|sn?r)(?:[b-df-hj-np-tv-xz]{2,3}|[a-z]j|iii?)');
 export const PARTICLE = whole(anyOf(`van von der den de du da das dos di del della la le ter ten ap bin el`));
 
 const TITLES = {
