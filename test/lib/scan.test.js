@@ -16,6 +16,9 @@ test.each([
   ['Leo Núfiez', 'Leo Núñez'],
   ['Frangois MeGill', 'François McGill'],
   ['lIlona Mcinnes', 'Ilona McInnes'],
+  ['Nia Mclinally', 'Nia McInally'],
+  ['4 Nia 1rwin', '4 Nia Irwin'],
+  ['Nia Gill (Cc)', 'Nia Gill (c)'],
   ['Wil! Maclintosh', 'Will MacIntosh'],
 ])('"%s" was printed as "%s"', (read, printed) => expect(mendReading(read)).toBe(printed));
 
@@ -24,7 +27,7 @@ test.each([
   'Rory McIlroy',
   'Ian MacLeod',
   'Meg Maclean',
-  'Al FitzGerald (C)',
+  'Al FitzGerald',
   '4 ALI WILLIAMS',
   '6 van der Berg',
 ])('"%s" needs no mending', (text) => expect(mendReading(text)).toBe(text));

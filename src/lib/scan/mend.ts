@@ -5,6 +5,8 @@ const MENDS: [RegExp, string | ((found: string) => string)][] = [
   [/Ĳ/g, 'IJ'],
   [/ĳ/g, 'ij'],
   [/[‘’]+'?|'[‘’]/g, "'"],
+  // Readings that differ only in the captain's mark still agree.
+  [/\([cC©€]{1,2}\)/g, '(c)'],
   // A J that hangs below the line passes for a bracket.
   [/(?<=^|[\d. ])(?:J[)\]}|j]{1,2}|[)\]}|]J[)\]}]?|JJ[)\]}]|J[)\]}]J|[)\]}]{2})(?= ?\p{Lu})/gu, 'JJ'],
   [/(?<=(?:^|[\d. ])[A-Z])[Jj]?[)\]}](?= )/g, 'J'],
@@ -13,7 +15,7 @@ const MENDS: [RegExp, string | ((found: string) => string)][] = [
   [/(?<=^|[\d. -]|\bMa?c)[li](?=I\p{Ll})/gu, ''],
   [/(?<=^|[\d. -])[l|[](?![ea] )(?=\p{Ll}{2})/gu, 'I'],
   [/(?<=\p{Ll})(?<!Ma?c)[I|]|(?<=[A-Z])[I|](?=\p{Ll})|(?<=\bA)[IL|1](?= \S*\p{Ll})/gu, 'l'],
-  [/(?<=\bMa?c)(?:li|il)(?=n[nt])|(?<=\bMc)[il]|(?<=\bMac)l(?=[lnsv])/g, 'I'],
+  [/(?<=\bMc)(?:[Iil]{2}(?=[nv])|[il])|(?<=\bMac)(?:[Iil]{2}(?=n[nt])|l(?=[lnsv]))/g, 'I'],
   [/(?<=\p{Ll}l)(?<!ll)[!\]](?= |$)/gu, 'l'],
   [/(?<=\bM)e(?=\p{Lu}\p{Ll})/gu, 'c'],
   [/(?<=\p{Ll})(?<!Ma?c)(?:LL|Ll?(?!\p{L}))/gu, (letters) => letters.toLowerCase()],
@@ -28,6 +30,7 @@ const MENDS: [RegExp, string | ((found: string) => string)][] = [
   // The model has no ç or ñ.
   [/(?<=an)g(?=oi[sx])/g, 'ç'],
   [/(?<=[áú])[fî]i?(?=e[sz])/g, 'ñ'],
+  [/(?<=\p{L} )1(?=\p{Ll}{3})/gu, 'I'],
   [/0(?='\p{Lu})|(?<=^|\D )0(?=\p{Ll}{2})/gu, 'O'],
   [/^[lI|]{2}(?=[.,]?(?: \S+ \S|$))/g, '11'],
   [/^[lI](?=\d?[.,]?(?: |$))|(?<=^\d)[lI|](?=[.,]?(?: |$))/g, '1'],
