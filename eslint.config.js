@@ -64,6 +64,7 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
+      'import/namespace': ['error', { allowComputed: true }],
       // Metro builds it as it starts.
       'import/no-unresolved': ['error', { ignore: ['^reader-engine/'] }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],

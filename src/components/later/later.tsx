@@ -8,7 +8,6 @@ export function preloadLater(): void {}
 /** A part that no first screen needs. Its code is run when it is first drawn. */
 export function later<Name extends keyof typeof parts>(name: Name): (typeof parts)[Name] {
   return function Later(props?: object): ReactNode {
-    const { [name]: Part } = parts;
-    return createElement(Part as ComponentType, props);
+    return createElement(parts[name] as ComponentType, props);
   };
 }
