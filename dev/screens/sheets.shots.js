@@ -8,13 +8,13 @@ import { SHEETS } from '../demo-match';
 import { tour } from './camera';
 
 const MESSAGE = `🏉 *1st XV v Old Millians*
-1. Gethin Pryce
-2. Kiran Naidoo
+1. Gwilym Meyer
+2. Kabir Pillay
 3. TBC
-4. Pieter van der Westhuizen-Featherstonehaugh
-5. Gaël Lefèvre (c)
-5. Cian O'Shea
-24) Losa Tuilagi-Smith 💪`;
+4. Hennie van der Westhuizen-Featherstonehaugh
+5. Noël Bruyère (c)
+5. Dara O'Hara
+24) Sina Leavasa-Brown 💪`;
 
 const BOTH_TEAMS = [
   'Kestrels\tDockers',

@@ -90,12 +90,12 @@ test('the sheet opens on the held jersey, and Return walks down it in view', asy
 test('the browser’s own Back keeps typed names, and Discard does not', async ({ app, page }) => {
   await app.startMatch();
   await app.tap('open-menu', 'team-sheets');
-  await app.fill('sheet-name-1', 'Gethin Pryce');
+  await app.fill('sheet-name-1', 'Gwilym Meyer');
   await page.goBack();
   await app.tap('open-menu', 'team-sheets');
-  await app.fill('sheet-name-2', 'Kiran Naidoo');
+  await app.fill('sheet-name-2', 'Kabir Pillay');
   await app.tap('back', 'confirm', 'open-menu', 'team-sheets');
-  await formsUi(app, page).holds({ 'sheet-name-1': 'Gethin Pryce', 'sheet-name-2': '' });
+  await formsUi(app, page).holds({ 'sheet-name-1': 'Gwilym Meyer', 'sheet-name-2': '' });
 });
 
 test('145–17 between the longest names fits the smallest phone', async ({ app, page }) => {

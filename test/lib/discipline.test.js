@@ -146,9 +146,9 @@ test('a full match refuses another event', () => {
 test.each([
   ['Sam Jones', 'Jones'],
   ['Al Wu', 'Wu'],
-  ['Pieter van der Berg', 'van der Berg'],
+  ['Hennie van der Walt', 'van der Walt'],
   ['de Wet', 'de Wet'],
-  ['Ren St John', 'St John'],
+  ['Roy St John', 'St John'],
   ['Tom Hale Jr', 'Hale Jr'],
   ['Tank', 'Tank'],
 ])('the surname of %s is %s', (name, surname) => {

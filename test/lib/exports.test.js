@@ -67,11 +67,11 @@ test.each(['=SUM(A1)', '+44', '-1', '@home'])('%s is no formula in any file', (n
 });
 
 test('commas, quotes and accents survive in a cell, and paths do not in a file name', () => {
-  const { doc, now } = played({ names: { 10: 'Lefèvre, "Gaël"' }, homeName: '../A/B:C*?' });
+  const { doc, now } = played({ names: { 10: 'Bruyère, "Noël"' }, homeName: '../A/B:C*?' });
   const file = playersCsv(doc, now);
   expect(file.name).toBe('A B C v Old Millians 2027-01-09 players.csv');
   expect(rowsOf(file)[1]).toMatchObject({
-    Player: 'Lefèvre, "Gaël"',
+    Player: 'Bruyère, "Noël"',
     Minutes: '70',
     Points: '5',
     Tries: '1',

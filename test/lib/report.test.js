@@ -39,8 +39,8 @@ test('scorers read as in a newspaper', () => {
 
 test.each([
   [
-    ['Sam Jones', 'Pieter van der Berg'],
-    ['Jones', 'van der Berg'],
+    ['Sam Jones', 'Hennie van der Walt'],
+    ['Jones', 'van der Walt'],
   ],
   [
     ['Sam Jones', 'Éamon JONES', 'Jones'],

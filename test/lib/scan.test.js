@@ -6,9 +6,9 @@ import { readPhrase } from '@/lib/scan/read-phrase';
 
 test.each([
   ['18 lain lllingworth', '18 Iain Illingworth'],
-  ['9 J) Pryce', '9 JJ Pryce'],
+  ['9 J) Meyer', '9 JJ Meyer'],
   ['5 T] Burns', '5 TJ Burns'],
-  ["AI 0'Shea", "Al O'Shea"],
+  ["AI 0'Hara", "Al O'Hara"],
   ['Il Emily GiLL', '11 Emily Gill'],
   ['3, SamJones', '3. Sam Jones'],
   ['17 Kyle williams', '17 Kyle Williams'],
@@ -29,7 +29,7 @@ test.each([
   'Meg Maclean',
   'Al FitzGerald',
   '4 ALI WILLIAMS',
-  '6 van der Berg',
+  '6 van der Walt',
 ])('"%s" needs no mending', (text) => expect(mendReading(text)).toBe(text));
 
 test.each([
@@ -57,9 +57,9 @@ test('a bench that is longer than the list beside it stays in its column', () =>
   const phrases = [
     at(0, 0, 'Harbour RFC Second Fifteen v Old Millians'),
     ...[at(0, 1, '2 Al Wu'), at(400, 1, '16 Joe Park'), at(0, 2, '1 Huw Rees'), at(400, 2, '17 Sam Jones')],
-    at(400, 3, '18 Cian Lock'),
+    at(400, 3, '18 Dara Lock'),
   ];
-  expect(linesOf(phrases).slice(2)).toEqual(['1 Huw Rees\t17 Sam Jones', '\t18 Cian Lock']);
+  expect(linesOf(phrases).slice(2)).toEqual(['1 Huw Rees\t17 Sam Jones', '\t18 Dara Lock']);
 });
 
 /** A shaded, ruled table of 12 rows and 3 columns, with a block for each letter. */

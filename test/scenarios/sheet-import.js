@@ -29,7 +29,7 @@ export const sheetImport = {
     await ui.tap('team-sheets');
     await ui.fill('sheet-name-9', 'Old Nine');
     await ui.fill('sheet-name-10', 'Old Ten');
-    await paste(ui, '9 Gaël Lefèvre\n10 Sam Jones (c)\n11 Al Wu\n11 Joe Park');
+    await paste(ui, '9 Noël Bruyère\n10 Sam Jones (c)\n11 Al Wu\n11 Joe Park');
     await ui.reads({ 'scan-row': [/Replaces Old Nine/, /Replaces Old Ten/, /Al Wu/, /11 is listed twice/] });
     await ui.tapNth('scan-tick', 0);
     await ui.tapNth('scan-edit', 3);
@@ -72,10 +72,10 @@ export const sheetImport = {
   async 'two players swap numbers in two taps'(ui) {
     await nameTeams(ui);
     await ui.tap('team-sheets');
-    await ui.fill('sheet-name-2', 'Kiran Naidoo');
+    await ui.fill('sheet-name-2', 'Kabir Pillay');
     await ui.fill('sheet-name-16', 'Al Wu');
     await ui.tap('sheet-number-16', 'swap-2');
-    await ui.holds({ 'sheet-name-2': 'Al Wu', 'sheet-name-16': 'Kiran Naidoo' });
+    await ui.holds({ 'sheet-name-2': 'Al Wu', 'sheet-name-16': 'Kabir Pillay' });
     await ui.isChecked('sheet-starter-2');
   },
 

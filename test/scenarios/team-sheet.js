@@ -69,26 +69,26 @@ export const teamSheet = {
   async 'names typed mid-match outlive a kill before Save, unless discarded'(ui) {
     await ui.startMatch();
     await ui.tap('open-menu', 'team-sheets');
-    await ui.fill('sheet-name-1', 'Gethin Pryce');
+    await ui.fill('sheet-name-1', 'Gwilym Meyer');
     await ui.relaunch();
     await ui.tap('match-row', 'open-menu', 'team-sheets');
-    await ui.fill('sheet-name-2', 'Kiran Naidoo');
+    await ui.fill('sheet-name-2', 'Kabir Pillay');
     await ui.tap('back', 'confirm');
     await ui.relaunch();
     await ui.tap('match-row', 'open-menu', 'team-sheets');
-    await ui.holds({ 'sheet-name-1': 'Gethin Pryce', 'sheet-name-2': '' });
+    await ui.holds({ 'sheet-name-1': 'Gwilym Meyer', 'sheet-name-2': '' });
   },
 
   async 'leaving asks only when something has changed'(ui) {
     await nameTeams(ui);
     await ui.tap('team-sheets', 'back', 'team-sheets');
-    await ui.fill('sheet-name-1', 'Gethin Pryce');
+    await ui.fill('sheet-name-1', 'Gwilym Meyer');
     await ui.tap('back');
     await ui.shows('Discard your changes?');
     await ui.tap('cancel', 'save-sheet', 'team-sheets');
-    await ui.fill('sheet-name-2', 'Kiran Naidoo');
+    await ui.fill('sheet-name-2', 'Kabir Pillay');
     await ui.tap('back', 'confirm', 'team-sheets');
-    await ui.holds({ 'sheet-name-1': 'Gethin Pryce', 'sheet-name-2': '' });
+    await ui.holds({ 'sheet-name-1': 'Gwilym Meyer', 'sheet-name-2': '' });
   },
 
   async 'Save goes to a name that is too long, on either tab'(ui) {

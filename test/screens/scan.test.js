@@ -52,12 +52,12 @@ test.each([
 ])('killed while the camera is open, %s keeps its typed names and gets its photo', async (_, openEditor) => {
   await openEditor();
   await tap('team-away');
-  await fill('sheet-name-1', 'Gethin Pryce');
+  await fill('sheet-name-1', 'Gwilym Meyer');
   picker.photo = NEVER;
   await tap('scan-sheet', 'scan-camera');
   picker.pending = PHOTO;
   await relaunch();
   await tap('scan-apply');
-  expect(screen.getByTestId('sheet-name-1')).toHaveDisplayValue('Gethin Pryce');
+  expect(screen.getByTestId('sheet-name-1')).toHaveDisplayValue('Gwilym Meyer');
   expect(nameOf(10)).toHaveDisplayValue('Sam Jones');
 });

@@ -29,7 +29,7 @@ export function PasteBox(): ReactNode {
         autoFocus
         testID="paste-text"
         aria-label="List of numbers and names"
-        placeholder={'1 Gethin Pryce\n2 Kiran Naidoo\n…'}
+        placeholder={'1 Gwilym Meyer\n2 Kabir Pillay\n…'}
         placeholderTextColor={colors.soft}
         autoCapitalize="words"
         autoCorrect={false}

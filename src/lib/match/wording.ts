@@ -46,7 +46,7 @@ const PARTICLE =
   /^(van|von|der|den|de|del|della|di|da|dos|du|la|le|te|ter|ten|st\.?|ap|mac|ó|ní|al|el|bin)$/i;
 const SUFFIX = /^(jn?r|sn?r|ii|iii|iv)\.?$/i;
 
-/** "van der Berg" from "Pieter van der Berg". */
+/** "van der Walt" from "Hennie van der Walt". */
 export function surnameOf(name: string): string {
   const words = name.trim().split(/\s+/);
   let from = words.length - (words.length > 2 && SUFFIX.test(words.at(-1) ?? '') ? 2 : 1);

@@ -61,7 +61,7 @@ export function scorerLines(doc: MatchDoc, only?: ReadonlySet<MatchEvent>): Scor
   });
 }
 
-/** One team's lines as text: "Tries: O’Shea 6′, Wu 58′". */
+/** One team's lines as text: "Tries: O’Hara 6′, Wu 58′". */
 export function scorerTexts(lines: readonly ScorerLine[], team: Team): string[] {
   return lines
     .filter((line) => line[team].length > 0)

@@ -61,7 +61,7 @@ function halvesOf(name: string): Halves {
   return !second || POSITION.test(second) ? [first] : [first, second];
 }
 
-/** True of "JONES, Sam" and "van der Berg, Pieter". In "Sam Jones, Leeds" the rest is a note. */
+/** True of "JONES, Sam" and "van der Walt, Hennie". In "Sam Jones, Leeds" the rest is a note. */
 function isSurnameFirst([first, second]: Halves): boolean {
   if (!second) return false;
   const [opening = '', ...more] = first.split(' ');
