@@ -68,9 +68,10 @@ export const Jersey = memo(function Jersey({
       onLongPress={slowPress}
       style={[
         layout.centre,
+        kitSurface(colors),
         styles.jersey,
-        off ? styles.off : { borderColor: held?.ground ?? colors.accent },
-        held && { backgroundColor: held.ground },
+        off ? styles.off : styles.on,
+        held && { backgroundColor: held.ground, borderColor: held.ground },
       ]}
     >
       <Txt tone={off ? 'soft' : 'ink'} color={held?.text} allowFontScaling={false} style={styles.number}>
@@ -98,7 +99,8 @@ export const Jersey = memo(function Jersey({
 });
 
 const useStyles = themedStyles((colors) => ({
-  jersey: { flex: 1, borderRadius: 10, borderWidth: 1, backgroundColor: colors.card },
+  jersey: { flex: 1, borderRadius: 10 },
+  on: { backgroundColor: colors.card },
   off: { borderStyle: 'dashed', borderColor: colors.soft, backgroundColor: colors.page },
   number: displayStyle(24),
   mark: { position: 'absolute', left: 1, bottom: 1 },

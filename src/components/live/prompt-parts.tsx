@@ -17,11 +17,11 @@ interface PromptTextProps {
 export function PromptText({ main, under, doubtful }: PromptTextProps): ReactNode {
   return (
     <Column grow gap={0} style={useStyles().text}>
-      <Txt variant="strong" lines={1}>
+      <Txt variant="strong" lines={1} snug>
         {main}
       </Txt>
       {under ? (
-        <Txt variant="caption" tone={doubtful ? 'warn' : 'soft'} lines={1}>
+        <Txt variant="caption" tone={doubtful ? 'warn' : 'soft'} lines={1} snug>
           {under}
         </Txt>
       ) : null}

@@ -23,8 +23,8 @@ const StatKey = memo(function StatKey({
   const long = key.type === 'penConceded';
   return (
     <ActionKey {...key} label={`${label} ${count}`} style={[styles.key, styles[width], long && styles.long]}>
-      <Txt variant="caption" snug style={[layout.grow, styles.label]}>
-        {label}
+      <Txt variant="caption" snug style={layout.grow}>
+        {label.replace(/ (?=\S+$)/, '\n')}
       </Txt>
       <Txt
         testID={`count-${key.type}`}
@@ -82,7 +82,6 @@ const useStyles = themedStyles((colors) => ({
   third: { width: '30%' },
   folded: { width: 76 },
   long: { minWidth: 96 },
-  label: { maxWidth: 68, marginRight: 'auto' },
   count: displayStyle(20),
   smallCount: displayStyle(14),
 }));
