@@ -12,7 +12,12 @@ export function tour(name, walk) {
     async function snap(picture) {
       await page.getByRole('main').waitFor();
       await page.clock.runFor(100);
-      if (textScale) await page.evaluate(scaleText, textScale);
+      // A list measures its grown rows on a timer, and may then draw others.
+      for (let pass = 0; textScale && pass < 2; pass++) {
+        await page.evaluate(scaleText, textScale);
+        await page.waitForTimeout(100);
+        await page.clock.runFor(50);
+      }
       await page.screenshot({ path: pathOf(picture) });
       if (process.env.AUDIT) expect.soft(await audit(page), picture).toEqual([]);
     }
