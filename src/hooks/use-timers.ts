@@ -1,4 +1,4 @@
-import { overdueText, timerTime } from '@/lib/match/timer-wording';
+import { timerFace } from '@/lib/match/timer-wording';
 import { activeTimers, type LiveTimer } from '@/lib/match/timers';
 import type { MatchDoc } from '@/lib/match/types';
 
@@ -6,7 +6,7 @@ import { useNow } from './use-now';
 
 function timesShown(doc: MatchDoc, now: number): string {
   return activeTimers(doc, now)
-    .map((timer) => (timer.state === 'expired' ? overdueText(timer) : timerTime(timer)))
+    .map((timer) => timerFace(doc, timer).time)
     .join();
 }
 

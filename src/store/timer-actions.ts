@@ -6,8 +6,10 @@ import { playerText } from '@/lib/match/wording';
 import { runCommand } from './matches';
 import { showNotice } from './notices';
 
+type Answered = Pick<LiveTimer, 'kind' | 'event'>;
+
 /** "Return" or "Returned". If someone was covering for an assessment, offers to swap them back. */
-export function answerReturned({ kind, event: { id, matchId, team, playerNumber } }: LiveTimer): void {
+export function answerReturned({ kind, event: { id, matchId, team, playerNumber } }: Answered): void {
   const doc = runCommand(matchId, markReturned(id));
   if (!doc || kind !== 'hia' || playerNumber === undefined) return;
   const cover = coverFor(doc, team, playerNumber);
@@ -23,6 +25,6 @@ export function answerReturned({ kind, event: { id, matchId, team, playerNumber 
   });
 }
 
-export function answerNotReturned({ event }: LiveTimer): void {
+export function answerNotReturned({ event }: Answered): void {
   runCommand(event.matchId, markNotReturned(event.id));
 }

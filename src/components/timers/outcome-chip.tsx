@@ -1,13 +1,11 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
 import { SIGNALS } from '@/constants/tokens';
-import { overdueText, timerSpoken } from '@/lib/match/timer-wording';
-import type { LiveTimer } from '@/lib/match/timers';
-import type { MatchDoc } from '@/lib/match/types';
-import { teamName, TIMER_LABELS } from '@/lib/match/wording';
+import type { TimerFace } from '@/lib/match/timer-wording';
+import { TIMER_LABELS } from '@/lib/match/wording';
 import { answerNotReturned, answerReturned } from '@/store/timer-actions';
 
 import { CHIP_COLORS, chipStyles } from './chip-style';
@@ -18,22 +16,21 @@ const ANSWERS = [
 ];
 
 /** An assessment or a blood injury whose time is up. Each answer takes the chip's whole height. */
-export function OutcomeChip({ doc, timer }: { doc: MatchDoc; timer: LiveTimer }): ReactNode {
+export const OutcomeChip = memo(function OutcomeChip(timer: TimerFace): ReactNode {
   const { ground, text } = CHIP_COLORS[timer.kind];
-  const { playerNumber, team } = timer.event;
   return (
     <View
       testID="timer-chip"
       role="group"
-      aria-label={timerSpoken(doc, timer)}
+      aria-label={timer.spoken}
       style={[chipStyles.chip, styles.chip, { backgroundColor: ground }]}
     >
       <View style={styles.who}>
         <Txt variant="captionStrong" color={text} lines={1} allowFontScaling={false}>
-          {`${TIMER_LABELS[timer.kind]} · ${playerNumber ?? '#?'} ${teamName(doc.match, team)}`}
+          {`${TIMER_LABELS[timer.kind]} · ${timer.event.playerNumber ?? '#?'} ${timer.team}`}
         </Txt>
         <Txt variant="caption" color={text} allowFontScaling={false} style={styles.when}>
-          {overdueText(timer)}
+          {timer.time}
         </Txt>
       </View>
       {ANSWERS.map(({ label, testID, give }) => (
@@ -53,7 +50,7 @@ export function OutcomeChip({ doc, timer }: { doc: MatchDoc; timer: LiveTimer })
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: { flexDirection: 'row', paddingHorizontal: 2 },

@@ -1,15 +1,13 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type TextStyle } from 'react-native';
 
 import { layout, Row } from '@/components/ui/stack';
 import { Tap } from '@/components/ui/tap';
 import { displayStyle, Txt } from '@/components/ui/txt';
 import { SIGNALS, SPACE } from '@/constants/tokens';
-import { overdueText, timerSpoken, timerTime } from '@/lib/match/timer-wording';
-import type { LiveTimer } from '@/lib/match/timers';
-import type { MatchDoc, TimerKind } from '@/lib/match/types';
-import { teamName, TIMER_LABELS } from '@/lib/match/wording';
-import { clamp } from '@/lib/numbers';
+import type { TimerFace } from '@/lib/match/timer-wording';
+import type { TimerKind } from '@/lib/match/types';
+import { TIMER_LABELS } from '@/lib/match/wording';
 
 import { CHIP_COLORS, chipStyles } from './chip-style';
 
@@ -18,23 +16,19 @@ const SHORT_LABELS: Record<TimerKind, string> = { sinBin: 'Bin', hia: 'HIA', blo
 /** How much of the strip a chip has: a half, a quarter, or what is left beside a question. */
 export type ChipRoom = 'wide' | 'narrow' | 'least';
 
-interface TimerChipProps {
-  doc: MatchDoc;
-  timer: LiveTimer;
+interface TimerChipProps extends TimerFace {
   room: ChipRoom;
-  onPress: (timer: LiveTimer) => void;
+  onPress: (timer: TimerFace) => void;
 }
 
 /** A running timer, which drains; or one that has run out and needs a single tap. */
-export function TimerChip({ doc, timer, room, onPress }: TimerChipProps): ReactNode {
-  const { kind, event, durationMs, leftMs } = timer;
-  const expired = timer.state === 'expired';
+export const TimerChip = memo(function TimerChip({ room, onPress, ...timer }: TimerChipProps): ReactNode {
+  const { kind, event, expired, team, shareLeft } = timer;
   const wide = room === 'wide';
   const { ground, text } = expired ? { ground: SIGNALS.back, text: SIGNALS.ink } : CHIP_COLORS[kind];
   const call = kind === 'redCard' ? 'Replace' : 'Return';
-  const reading = expired ? call : timerTime(timer);
+  const reading = expired ? call : timer.time;
   const number = event.playerNumber ?? '#?';
-  const team = teamName(doc.match, event.team);
   const caption = (words: string, strong = false): ReactNode => (
     <Txt
       variant={strong ? 'captionStrong' : 'caption'}
@@ -54,7 +48,7 @@ export function TimerChip({ doc, timer, room, onPress }: TimerChipProps): ReactN
   const time = expired ? (
     <View style={wide && styles.end}>
       {figure(wide ? styles.medium : styles.small)}
-      {caption(overdueText(timer))}
+      {caption(timer.time)}
     </View>
   ) : (
     <Row gap={0} style={styles.spread}>
@@ -65,7 +59,7 @@ export function TimerChip({ doc, timer, room, onPress }: TimerChipProps): ReactN
   return (
     <Tap
       testID="timer-chip"
-      label={`${timerSpoken(doc, timer)}, ${reading}`}
+      label={`${timer.spoken}, ${reading}`}
       onPress={() => onPress(timer)}
       style={[chipStyles.chip, wide ? styles.wide : styles.narrow, { backgroundColor: ground }]}
     >
@@ -78,12 +72,10 @@ export function TimerChip({ doc, timer, room, onPress }: TimerChipProps): ReactN
         caption(`${number} ${team}`, true)
       )}
       {time}
-      {!expired && durationMs > 0 && (
-        <View style={[styles.drain, { width: `${clamp(leftMs / durationMs, 0, 1) * 100}%` }]} />
-      )}
+      {shareLeft > 0 && <View style={[styles.drain, { width: `${shareLeft * 100}%` }]} />}
     </Tap>
   );
-}
+});
 
 const styles = StyleSheet.create({
   wide: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingHorizontal: SPACE.sm },

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { later } from '@/components/later/later';
 import { Enter } from '@/components/ui/motion';
 import { TARGET } from '@/constants/tokens';
+import { timerFace, type TimerFace } from '@/lib/match/timer-wording';
 import type { LiveTimer } from '@/lib/match/timers';
 import type { MatchDoc, Team } from '@/lib/match/types';
 import { answerReturned } from '@/store/timer-actions';
@@ -28,8 +29,8 @@ export function TimerStrip({ doc, timers }: { doc: MatchDoc; timers: LiveTimer[]
   const [openId, setOpenId] = useState<string>();
   const [replacing, setReplacing] = useState<{ team: Team; playerNumber?: number }>();
   const open = timers.find((timer) => timer.event.id === openId);
-  const press = (timer: LiveTimer): void => {
-    if (timer.state !== 'expired') return setOpenId(timer.event.id);
+  const press = (timer: TimerFace): void => {
+    if (!timer.expired) return setOpenId(timer.event.id);
     if (timer.kind === 'redCard') setReplacing(timer.event);
     answerReturned(timer);
   };
@@ -53,9 +54,9 @@ export function TimerStrip({ doc, timers }: { doc: MatchDoc; timers: LiveTimer[]
               }
             >
               {needsOutcome(timer) ? (
-                <OutcomeChip doc={doc} timer={timer} />
+                <OutcomeChip {...timerFace(doc, timer)} />
               ) : (
-                <TimerChip doc={doc} timer={timer} room={roomAmong(timers)} onPress={press} />
+                <TimerChip {...timerFace(doc, timer)} room={roomAmong(timers)} onPress={press} />
               )}
             </Enter>
           ))}
