@@ -4,6 +4,10 @@ const buildReader = require('./scripts/build-reader');
 
 const config = getDefaultConfig(__dirname);
 
+// Expo's 'use dom' transform embeds the component's absolute path, and Metro's transform cache is machine-wide.
+// Setting cacheVersion to the project root stops one checkout from reusing another checkout's path.
+config.cacheVersion = __dirname;
+
 // Built here so that every way of bundling has it, Xcode's and Gradle's too.
 config.resolver.extraNodeModules = { 'reader-engine': buildReader() };
 config.resolver.assetExts.push('worker');
