@@ -1,6 +1,6 @@
 import { expect, test } from '../../test/browser/app';
+import { scaleText } from '../../test/browser/large-text';
 import { audit } from './audit';
-import { scaleText } from './large-text';
 
 /** A walk through the app, in which `snap(name)` photographs the screen into build/screens, and with AUDIT=1 checks it. */
 export function tour(name, walk) {

@@ -42,25 +42,25 @@ export function AskingPrompt({ doc, event, onOpen }: EventProps & { onOpen: Open
   const { match } = doc;
   const { accent } = useKit(teamKit(match, event.team));
   const { label, asks, group } = EVENT_KINDS[event.type];
-  const longRange = canBeLongRange({ doc, event });
   return (
     <>
-      {!longRange && (
-        <Txt variant="title" color={accent}>
-          {minuteText(match, event)}
-        </Txt>
+      {canBeLongRange({ doc, event }) ? (
+        <>
+          <PromptText main="Kicker?" under={teamName(match, event.team)} />
+          <LongRange doc={doc} event={event} />
+        </>
+      ) : (
+        <>
+          <Txt variant="title" color={accent} snug>
+            {minuteText(match, event)}
+          </Txt>
+          <PromptText
+            main={group === 'stat' ? label : `${label}. ${asks}?`}
+            under={group === 'stat' ? `${asks}? Optional` : teamName(match, event.team)}
+          />
+        </>
       )}
-      <PromptText
-        main={group === 'stat' ? label : `${longRange ? '' : `${label}. `}${asks}?`}
-        under={group === 'stat' ? `${asks}? Optional` : teamName(match, event.team)}
-      />
-      {longRange && <LongRange doc={doc} event={event} />}
-      <Offer
-        testID="other-number"
-        icon={longRange ? undefined : 'keypad-outline'}
-        label="Other"
-        onPress={() => onOpen('number')}
-      />
+      <Offer testID="other-number" label="Other" onPress={() => onOpen('number')} />
     </>
   );
 }
